@@ -1,0 +1,71 @@
+sun:
+  syllables: 1
+  firstSound: s
+  lastSound: n
+  rhyme: run
+  describe: The bright ball in the sky that lights the day.
+  sentence: It rises in the east every morning.
+  phrase: The earth goes around the…
+  answers:
+    function: light and warmth
+    location: in the sky
+    color: yellow
+    action: rises and sets
+
+moon:
+  syllables: 1
+  firstSound: m
+  lastSound: n
+  rhyme: spoon
+  describe: The big, pale light in the night sky.
+  sentence: Astronauts walked on its dusty surface.
+  phrase: The cow jumped over the…
+  answers:
+    location: in the night sky
+    shape: round or a crescent
+    color: silvery white
+    action: circles the earth
+
+star:
+  syllables: 1
+  firstSound: s
+  lastSound: r
+  rhyme: car
+  describe: A tiny point of light that twinkles at night.
+  sentence: You make a wish on the first one you see.
+  phrase: Twinkle, twinkle, little…
+  answers:
+    location: in the night sky
+    action: it twinkles
+    shape: five points
+    goesWith: making a wish
+
+earth:
+  accepted: [world]
+  syllables: 1
+  firstSound: ɚ
+  lastSound: θ
+  rhyme: birth
+  describe: The planet that we live on.
+  sentence: From space, it looks like a blue marble.
+  phrase: She's friendly and very down to…
+  answers:
+    category: a planet
+    shape: round
+    parts: land and oceans
+    action: circles the sun
+
+sunset:
+  accepted: [sundown]
+  syllables: 2
+  firstSound: s
+  lastSound: t
+  nearRhyme: upset
+  describe: The colorful sky at the very end of the day.
+  sentence: Couples watch it from the beach in the evening.
+  phrase: The cowboy rode off into the…
+  answers:
+    color: orange and gold
+    location: in the west
+    goesWith: the evening
+    action: ends the day
