@@ -1,5 +1,4 @@
 fish:
-  accepted: [trout]
   syllables: 1
   firstSound: f
   lastSound: ʃ
