@@ -4,6 +4,7 @@ import { dirname, join } from "node:path";
 import { Box3, BufferAttribute, BufferGeometry, Color, Matrix3, Matrix4, Mesh } from "three";
 import { type MaterialInfo, MTLLoader } from "three/addons/loaders/MTLLoader.js";
 import { OBJLoader } from "three/addons/loaders/OBJLoader.js";
+import { mergeVertices } from "three/addons/utils/BufferGeometryUtils.js";
 
 import { creased, group, type Part, part, point, type Shape, type Surface } from "../kit";
 import { type Piece, readCatalog } from "./catalog";
@@ -38,7 +39,11 @@ function readPatches(file: string): Patch[] {
       [material].flat().map((used, index) => {
         const { start, count } = geometry.groups[index] ?? geometry.drawRange;
         const shape = cutOut(geometry, start, count);
-        return { object: name, material: used.name, shape: hasNormals ? shape : creased(shape) };
+        return {
+          object: name,
+          material: used.name,
+          shape: mergeVertices(hasNormals ? shape : creased(shape)),
+        };
       })
     );
 }
