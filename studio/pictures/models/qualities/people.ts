@@ -1,0 +1,80 @@
+import { type Part, pointer } from "../../kit";
+import { EXPRESSIONS, type Person, person, scene } from "../../people";
+import { contrast, type Side } from "../../props/contrast";
+
+// Both bodies turn by this much, so that one shoulder passes behind the other.
+const TURNED = 24;
+
+function faces(left: Person, right: Person, meant: Side): Part {
+  const apart = 0.135;
+  const level = (figure: Person, x: number): Part =>
+    figure
+      .head(0, -TURNED, 0)
+      .model()
+      .at(0, -figure.face("eyes").y)
+      .turn(0, TURNED)
+      .at(x - 0.02);
+  return scene(
+    { at: "0,.03,.08", radius: 0.27, above: 2 },
+    level(left, -apart),
+    level(right, apart),
+    pointer(0.115).at(meant === "left" ? -apart : apart, 0.165, 0.08)
+  );
+}
+
+const moods = (meant: Side): Part =>
+  faces(
+    person("ann", { face: "happy", top: "#e2a826", hair: "longHair" }),
+    person("ann", {
+      face: { ...EXPRESSIONS.sad, mouthFrown: 1.5, browInnerUp: 1.5 },
+      top: "#66778f",
+      hair: "longHair",
+    }),
+    meant
+  );
+export const happy = (): Part => moods("left");
+export const sad = (): Part => moods("right");
+
+const ages = (meant: Side): Part =>
+  faces(
+    person("tom", { age: 25, face: "pleasant", outfit: "tee" }),
+    person("walter", { age: 90, face: "pleasant", hairColor: "#e4e2de" }),
+    meant
+  );
+export const young = (): Part => ages("left");
+export const old = (): Part => ages("right");
+
+export function angry(): Part {
+  const man = person("tom", {
+    face: { ...EXPRESSIONS.angry, browDown: 1.25, eyeWide: 0.9, noseSneer: 1, mouthFrown: 1 },
+    hair: "croppedHair",
+    tint: () => "#ffe2dc",
+  }).head(2, 0, 0);
+  return scene({ at: man.face("nose"), radius: 0.18, above: 3 }, man);
+}
+
+export function surprised(): Part {
+  const woman = person("mei", {
+    face: {
+      ...EXPRESSIONS.surprised,
+      browInnerUp: 1.7,
+      browOuterUp: 0.8,
+      jawOpen: 0.6,
+      mouthSmile: 0.25,
+    },
+  });
+  woman.arms(woman.face("mouth", ".05,-.11,-.01"), {
+    grip: "relaxed",
+    fingers: ".4,1,-.2",
+    palm: "-1,.3,-.3",
+  });
+  return scene({ at: woman.face("nose"), radius: 0.2, above: 3 }, woman);
+}
+
+export const tall = (): Part =>
+  contrast(
+    person("tom").stand().model().size(0.9, 0.84, 0.9),
+    person("ken").stand().model().size(1.06, 1.2, 1.06),
+    "right",
+    5
+  );
