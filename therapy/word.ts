@@ -1,0 +1,156 @@
+import { z } from "zod";
+
+import type { PackWord } from "./contentPack";
+import {
+  CATEGORIES,
+  type Category,
+  CUE_KINDS,
+  CUE_LEVELS,
+  type CueLevel,
+  type Language,
+  LANGUAGES,
+  type Part,
+  PARTS,
+  type PromptId,
+  PROMPTS,
+  WORD_TYPES,
+  type WordType,
+} from "./vocabulary";
+
+export interface Cue {
+  level: CueLevel;
+  text: string;
+  audio?: string;
+}
+
+export interface Prompt {
+  id: PromptId;
+  answer: string;
+  audio?: string;
+  near?: boolean;
+}
+
+/** A word as the screens use it, whether built in, customized or the user's own. */
+export interface Word {
+  id: string;
+  source: "builtin" | "customized" | "custom";
+  language: Language;
+  text: string;
+  accepted: string[];
+  type: WordType;
+  category: Category;
+  syllables: number;
+  parts: Part[];
+  /** A bundled picture. The user's `photo`, a file name, takes its place. */
+  image?: string;
+  photo?: string;
+  audio?: string;
+  person?: boolean;
+  /** The one client whose sessions may draw it. */
+  ownerId?: string | null;
+  cues: Cue[];
+  prompts: Prompt[];
+}
+
+const cueTextsSchema = z.partialRecord(z.enum(Object.values(CUE_KINDS)), z.string());
+const answersSchema = z.partialRecord(z.enum(PROMPTS), z.string());
+
+const wordingSchema = z.object({
+  text: z.string(),
+  syllables: z.int(),
+  cues: cueTextsSchema,
+  answers: answersSchema,
+});
+const placingSchema = z.object({
+  photo: z.string(),
+  category: z.enum(CATEGORIES),
+  parts: z.array(z.enum(PARTS)),
+});
+
+export const customWordSchema = z.object({
+  ...wordingSchema.shape,
+  ...placingSchema.shape,
+  id: z.string(),
+  language: z.enum(LANGUAGES),
+  type: z.enum(WORD_TYPES),
+  ownerId: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type CustomWord = z.infer<typeof customWordSchema>;
+
+/** Only what differs from the built-in word. An empty text removes that cue or prompt. */
+export const customizationSchema = placingSchema.partial().extend({
+  wording: z.partialRecord(z.enum(LANGUAGES), wordingSchema.partial()),
+});
+export type Customization = z.infer<typeof customizationSchema>;
+
+type Wording = Partial<z.infer<typeof wordingSchema>>;
+
+/** Levels 5 and 6 are the word itself, unless the user wrote something else for them. */
+export const isWordItself = (level: CueLevel): boolean => level >= 5;
+
+/** Lays the user's texts over a word. A changed text has no voice, so it drops its audio. */
+function reword(
+  word: Word,
+  { text = word.text, syllables = word.syllables, cues, answers }: Wording
+): Word {
+  const isRenamed = text !== word.text;
+  return {
+    ...word,
+    ...(isRenamed && { audio: undefined, accepted: [] }),
+    text,
+    syllables,
+    cues: CUE_LEVELS.flatMap((level) => {
+      const written = cues?.[CUE_KINDS[level]];
+      const original = word.cues.filter((cue) => cue.level === level);
+      if (written) {
+        return { level, text: written };
+      }
+      if (isWordItself(level)) {
+        return isRenamed ? { level, text } : original;
+      }
+      return written === "" ? [] : original;
+    }),
+    prompts: PROMPTS.flatMap((id) => {
+      const answer = answers?.[id];
+      if (answer === undefined) {
+        return word.prompts.filter((prompt) => prompt.id === id);
+      }
+      return answer ? { id, answer } : [];
+    }),
+  };
+}
+
+export const fromPack = (word: PackWord, language: Language): Word => ({
+  ...word,
+  language,
+  source: "builtin",
+});
+
+export function customize(word: Word, { wording, ...placing }: Customization): Word {
+  return reword({ ...word, ...placing, source: "customized" }, wording[word.language] ?? {});
+}
+
+const BLANK = {
+  source: "custom",
+  text: "",
+  accepted: [],
+  syllables: 1,
+  cues: [],
+  prompts: [],
+} satisfies Partial<Word>;
+
+export function fromCustom({ text, syllables, cues, answers, ...rest }: CustomWord): Word {
+  return reword({ ...BLANK, ...rest }, { text, syllables, cues, answers });
+}
+
+/** Stands for a deleted word, of which a trial kept only the text. */
+export function fromSnapshot(id: string, text: string, language: Language): Word {
+  return reword({ ...BLANK, id, language, type: "noun", category: "home", parts: [] }, { text });
+}
+
+export const cueOf = (word: Word, level: CueLevel): Cue | undefined =>
+  word.cues.find((cue) => cue.level === level);
+
+export const pictureOf = ({ photo, image }: Pick<Word, "photo" | "image">): string =>
+  photo || image || "";
