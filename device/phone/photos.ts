@@ -1,0 +1,71 @@
+import { File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
+import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator";
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { Linking } from "react-native";
+
+import { savedSide } from "../../therapy/crop";
+import type { Photo, Photos } from "../devices";
+import { JPEG_QUALITY, launchPicker } from "../picker";
+
+/** Enough to zoom into, yet a fraction of the 190 MB that 48 megapixels take once decoded. */
+const WORKING_SIDE = 3072;
+
+/** The picker's copies can hold a location. Only ours are deleted, never the user's original. */
+function deleteCopy(uri: string): void {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) {
+    file.delete();
+  }
+}
+
+async function saveJpeg(edit: ImageManipulatorContext): Promise<Photo> {
+  const image = await edit.renderAsync();
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+}
+
+async function workingCopy({ assets }: ImagePickerResult): Promise<Photo | "cancelled"> {
+  if (!assets) {
+    return "cancelled";
+  }
+  const [{ uri }] = assets;
+  try {
+    const image = await Image.loadAsync(
+      { uri },
+      { maxWidth: WORKING_SIDE, maxHeight: WORKING_SIDE }
+    );
+    return await saveJpeg(ImageManipulator.manipulate(image));
+  } finally {
+    deleteCopy(uri);
+  }
+}
+
+export const phonePhotos: Photos = {
+  // The system's gallery picker hands over one photo and needs no permission.
+  async pick(source) {
+    if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) {
+      return "denied";
+    }
+    return workingCopy(await launchPicker[source]());
+  },
+  async recover() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? workingCopy(result) : "cancelled";
+  },
+  async crop(photo, crop) {
+    const { uri } = await saveJpeg(
+      ImageManipulator.manipulate(photo.uri)
+        .crop({ originX: crop.x, originY: crop.y, width: crop.side, height: crop.side })
+        .resize({ width: savedSide(crop) })
+    );
+    const bytes = await new File(uri).bytes();
+    deleteCopy(uri);
+    return bytes;
+  },
+  release: ({ uri }) => deleteCopy(uri),
+  openSettings: () => void Linking.openSettings(),
+};

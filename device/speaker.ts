@@ -1,0 +1,75 @@
+import { compact, union, without } from "es-toolkit";
+
+import type { Content } from "./content";
+import type { Audio } from "./devices";
+
+export interface SpeakerState {
+  /** The clip that is playing, or about to. */
+  speaking?: string;
+  /** Clips that would not load or play when last tried. */
+  failed: string[];
+}
+
+export type Speaker = ReturnType<typeof createSpeaker>;
+
+/** Says one clip at a time, by its key. A later request always silences an earlier one. */
+export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
+  const listeners = new Set<() => void>();
+  let state: SpeakerState = { failed: [] };
+  let latestRequest = 0;
+
+  function update(speaking: string | undefined, failed = state.failed): void {
+    if (speaking !== state.speaking || failed.length !== state.failed.length) {
+      state = { speaking, failed };
+      listeners.forEach((listener) => listener());
+    }
+  }
+
+  async function load(key: string): Promise<string> {
+    const [name, offset, length] = pack.clips[key];
+    return audio.load({ key, pack: audioPacks[name], offset, length });
+  }
+
+  function end(ending: "finished" | "failed"): void {
+    const { speaking, failed } = state;
+    if (speaking) {
+      update(
+        undefined,
+        ending === "failed" ? union(failed, [speaking]) : without(failed, speaking)
+      );
+    }
+  }
+  audio.onEnd(end);
+
+  /** With no key, it only falls silent. */
+  async function say(key?: string, rate = 1): Promise<void> {
+    const request = ++latestRequest;
+    audio.stop();
+    update(key);
+    try {
+      const uri = key && (await load(key));
+      if (uri && request === latestRequest) {
+        audio.play(uri, rate);
+      }
+    } catch {
+      if (request === latestRequest) {
+        end("failed");
+      }
+    }
+  }
+
+  return {
+    say,
+    /** Loads clips ahead of the taps that will ask for them. */
+    prepare(keys: (string | undefined)[]): void {
+      for (const key of compact(keys)) {
+        load(key).catch(() => update(state.speaking, union(state.failed, [key])));
+      }
+    },
+    getState: (): SpeakerState => state,
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

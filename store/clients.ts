@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { Client } from "../therapy/client";
+import { newId } from "./ids";
+
+export const clients = createSlice({
+  name: "clients",
+  initialState: {} as Record<string, Client>,
+  reducers: {
+    clientAdded: {
+      prepare: (name: string) => ({
+        payload: { id: newId(), name, createdAt: new Date().toISOString() },
+      }),
+      reducer(state, { payload }: PayloadAction<Client>) {
+        state[payload.id] = payload;
+      },
+    },
+    clientRenamed(state, { payload }: PayloadAction<Pick<Client, "id" | "name">>) {
+      state[payload.id].name = payload.name;
+    },
+    clientRemoved(state, { payload }: PayloadAction<string>) {
+      delete state[payload];
+    },
+  },
+});
+
+export const { clientAdded, clientRenamed, clientRemoved } = clients.actions;

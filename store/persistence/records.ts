@@ -1,0 +1,140 @@
+import { union } from "es-toolkit";
+import type { z } from "zod";
+
+import type { Devices } from "../../device/devices";
+import { clientSchema, planSchema } from "../../therapy/client";
+import { sessionSchema } from "../../therapy/session";
+import { customizationSchema, customWordSchema } from "../../therapy/word";
+import { wordDraftSchema } from "../../therapy/wordForm";
+import { settingsSchema } from "../settings";
+import { decode, encode } from "./format";
+import type { WriteQueue } from "./writeQueue";
+
+/**
+ * The stored slices. Settings are one record, and the rest a record an entry, so that no value
+ * nears Android's 2 MB limit and a tap rewrites only what it changed.
+ */
+export const SCHEMAS: Record<string, z.ZodType> = {
+  settings: settingsSchema,
+  clients: clientSchema,
+  plans: planSchema,
+  customWords: customWordSchema,
+  customizations: customizationSchema,
+  drafts: wordDraftSchema,
+  sessions: sessionSchema,
+};
+
+type Slices = Record<string, Record<string, unknown>>;
+export type Stores = Pick<Devices, "storage" | "files">;
+
+const PREFIX = "sayable.";
+const SETTINGS_KEY = `${PREFIX}settings`;
+const MIRROR_FOLDER = "records";
+
+export const recordKey = (slice: string, id: string): string => `${PREFIX}${slice}.${id}`;
+const mirrorPath = (key: string): string => `${MIRROR_FOLDER}/${key}`;
+export const isRecordKey = (key: string): boolean =>
+  key.startsWith(PREFIX) && key.split(".")[1] in SCHEMAS;
+
+/** Neither copy of these records can be understood. */
+export class DamagedRecordsError extends Error {
+  constructor(readonly keys: string[]) {
+    super(`Damaged records: ${keys.join(", ")}`);
+  }
+}
+
+/** Every record is also a file, because Android deletes AsyncStorage if it once fails to open. */
+export async function writeRecord(
+  { storage, files }: Stores,
+  key: string,
+  value: unknown
+): Promise<void> {
+  if (value === undefined) {
+    await files.remove(mirrorPath(key));
+    return storage.removeItem(key);
+  }
+  const text = encode(value);
+  const [stored] = await Promise.allSettled([storage.setItem(key, text)]);
+  await files.write(mirrorPath(key), text);
+  if (stored.status === "rejected") {
+    // The older value would hide the file's newer one at the next launch.
+    await storage.removeItem(key);
+    throw stored.reason;
+  }
+}
+
+/** Moves damaged records out of the way, byte for byte, so that the rest can open. */
+export async function setAside(stores: Stores, keys: string[]): Promise<void> {
+  for (const [key, stored] of await stores.storage.multiGet(keys)) {
+    const copies = { stored, mirrored: await stores.files.read(mirrorPath(key)) };
+    await stores.files.write(`damaged/${Date.now()}-${key}`, JSON.stringify(copies));
+    await writeRecord(stores, key, undefined);
+  }
+}
+
+/** Reads everything or rejects, and writes nothing. `lone` records have one good copy, not two. */
+export async function readRecords({ storage, files }: Stores) {
+  const [allKeys, mirroredKeys] = await Promise.all([
+    storage.getAllKeys(),
+    files.list(MIRROR_FOLDER),
+  ]);
+  const texts = new Map(await storage.multiGet(allKeys.filter(isRecordKey)));
+  const mirrored = new Set(mirroredKeys);
+  const slices: Slices = {};
+  const lone = new Map<string, unknown>();
+  const damaged: string[] = [];
+  for (const key of union(allKeys, mirroredKeys).filter(isRecordKey)) {
+    const [, slice, id] = key.split(".");
+    const stored = decode(SCHEMAS[slice], texts.get(key));
+    const value = stored ?? decode(SCHEMAS[slice], await files.read(mirrorPath(key)));
+    if (!value) {
+      damaged.push(key);
+    } else if (!stored || !mirrored.has(key)) {
+      lone.set(key, value);
+    }
+    Object.assign((slices[slice] ??= {}), key === SETTINGS_KEY ? value : { [id]: value });
+  }
+  if (damaged.length > 0) {
+    throw new DamagedRecordsError(damaged);
+  }
+  return { slices, lone };
+}
+
+/**
+ * The storage engine for redux-persist. It starts from a clean read, since redux-persist answers a
+ * failed one by saving the initial state over everything.
+ */
+export function createRecordStorage(
+  stores: Stores,
+  queue: WriteQueue,
+  { slices, lone }: Awaited<ReturnType<typeof readRecords>>
+) {
+  const save = (value: unknown, key: string): void =>
+    void queue.add(key, () => writeRecord(stores, key, value));
+  lone.forEach(save);
+  let saved = slices;
+
+  async function setItem(_key: string, state: Slices): Promise<void> {
+    void queue.retry();
+    for (const slice of Object.keys(SCHEMAS).filter(
+      (name) => state[name] && state[name] !== saved[name]
+    )) {
+      const [before = {}, after] = [saved[slice], state[slice]];
+      if (slice === "settings") {
+        save(after, SETTINGS_KEY);
+      } else {
+        const changed = union(Object.keys(before), Object.keys(after)).filter(
+          (id) => before[id] !== after[id]
+        );
+        changed.forEach((id) => save(after[id], recordKey(slice, id)));
+      }
+    }
+    saved = { ...state };
+  }
+
+  return {
+    getItem: async () => slices,
+    setItem,
+    removeItem: () => Promise.reject(new Error("Stored data is never purged as a whole.")),
+  };
+}

@@ -1,0 +1,45 @@
+import { difference } from "es-toolkit";
+
+import { PHOTO_FOLDER, photoPath } from "../device/devices";
+import type { CustomWord } from "../therapy/word";
+import { toCustomization, type WordForm } from "../therapy/wordForm";
+import { newId } from "./ids";
+import { picturesMissed } from "./runtime";
+import { selectBuiltInsById, selectPhotosInUse } from "./selectors";
+import type { Thunk } from "./state";
+import { customWordSaved, wordCustomized, wordRestored } from "./words";
+
+/** Saves the editor's form: as an overlay on a built-in word, or as a word of the user's own. */
+export const saveWord =
+  (id: string, form: WordForm): Thunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const builtIn = selectBuiltInsById(state)[id];
+    if (builtIn) {
+      const customization = toCustomization(builtIn, form, state.customizations[id]);
+      dispatch(customization ? wordCustomized({ id, customization }) : wordRestored(id));
+      return;
+    }
+    const earlier: CustomWord | undefined = state.customWords[id];
+    const identity = earlier ?? {
+      id: `c_${newId()}`,
+      language: state.pack.language,
+      createdAt: new Date().toISOString(),
+    };
+    dispatch(customWordSaved({ ...identity, ...form }));
+  };
+
+export const storePhoto =
+  (jpeg: Uint8Array<ArrayBuffer>): Thunk<Promise<string>> =>
+  async (_dispatch, _getState, { files }) => {
+    const name = `${newId()}.jpg`;
+    await files.write(photoPath(name), jpeg);
+    return name;
+  };
+
+export const findMissingPhotos =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { files }) => {
+    const inUse = selectPhotosInUse(getState());
+    dispatch(picturesMissed(difference(inUse, await files.list(PHOTO_FOLDER))));
+  };
