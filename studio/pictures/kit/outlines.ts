@@ -39,7 +39,7 @@ export function creased(shape: Shape, radians = 0.6): Shape {
 export function slab(outline: string, thickness: number, bevel = thickness * 0.15): Shape {
   const [outside, ...holes] = readOutline(outline);
   const area = new Area(outside.getPoints(16));
-  area.holes = holes;
+  area.holes.push(...holes);
   const depth = Math.max(thickness - 2 * bevel, thickness / 100);
   const shape = creased(
     new ExtrudeGeometry(area, {
