@@ -43,7 +43,7 @@ const soundSchema = z.strictObject({
   shown: text,
   phonemes: text,
   /** Which part of the spoken `phonemes` is the sound. Left out, all of it is. */
-  keep: z.enum(["hiss", "hum", "buzz", "stretched", "clipped", "release"]).optional(),
+  keep: z.enum(["hiss", "hum", "buzz", "stretched", "clipped", "release", "vowel"]).optional(),
 });
 const soundsSchema = z.record(
   text,
@@ -73,7 +73,7 @@ const voiceSchema = z.strictObject({
 
 const recordingsSchema = z.record(
   text,
-  z.strictObject({ file: text, credit: text, license: text })
+  z.strictObject({ file: text, author: text, license: text })
 );
 
 type Written =

@@ -57,7 +57,7 @@ j: { shown: yuh, phonemes: jˈʌ }
 
 # Vowels.
 i: { shown: ee, phonemes: ˈi }
-ɪ: { shown: ih, phonemes: ˈɪ }
+ɪ: { shown: ih, phonemes: ˈɪd, keep: vowel }
 eɪ: { shown: ay, phonemes: ˈA }
 ɛ: { shown: eh, phonemes: ˈɛ }
 æ: { shown: aa, phonemes: ˈæ }

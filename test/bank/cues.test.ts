@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { wordsOf } from "../../content/lines";
 import { faults, nouns, shared, WRITTEN_CUES } from "./english";
 import { giveaways } from "./giveaways";

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import type { Entry } from "../../content/bank";
 import { bank, faults, nouns } from "./english";
 import { isVowel, type Phones, pronunciations, rhymes, soundOf } from "./pronunciation";

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { countBy } from "es-toolkit";
 
 import { MEANING_PROMPTS } from "../../therapy/vocabulary";

@@ -1,0 +1,4 @@
+import { startCommand } from "../voice/command";
+import { writePack } from "./writePack";
+
+writePack(startCommand().bank);

@@ -1,0 +1,53 @@
+import { availableParallelism } from "node:os";
+import { parseArgs } from "node:util";
+
+import { z } from "zod";
+
+import { readBank } from "../../content/bank";
+import { LANGUAGES } from "../../therapy/vocabulary";
+import { ROLES } from "./catalog";
+import { CONTENT } from "./paths";
+import { restoreClips } from "./store";
+
+/** Reads the options that the voice, listen and pack commands share, and opens their bank. */
+export function startCommand() {
+  // A slip in a YAML file is the usual failure, and a stack trace would bury its message.
+  process.on("uncaughtException", (error) => {
+    console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
+    process.exit(1);
+  });
+  const { values } = parseArgs({
+    options: {
+      language: { type: "string" },
+      jobs: { type: "string" },
+      alone: { type: "string" },
+      role: { type: "string", multiple: true },
+    },
+  });
+  const { language, jobs, role, alone } = z
+    .object({
+      language: z.enum(LANGUAGES).default("en"),
+      jobs: z.coerce.number().int().min(1).default(availableParallelism()),
+      alone: z.coerce.number().int().min(1).optional(),
+      role: z.array(z.enum(ROLES)).default([...ROLES]),
+    })
+    .parse(values);
+  restoreClips(language);
+  return { bank: readBank(CONTENT, language), jobs, roles: role, alone };
+}
+
+/** Returns a function to call as steps are done. It prints a line every ten seconds. */
+export function showProgress(task: string, total: number) {
+  const started = Date.now();
+  let printed = started;
+  let done = 0;
+  return (steps = 1) => {
+    done += steps;
+    if (done < total && Date.now() - printed < 10_000) {
+      return;
+    }
+    printed = Date.now();
+    const minutesLeft = Math.ceil((((printed - started) / done) * (total - done)) / 60_000);
+    console.log(`${task}: ${done} of ${total}, ${minutesLeft} min left`);
+  };
+}
