@@ -55,19 +55,20 @@ hinge:
     noise: a squeak
     material: brass or steel
 
-hook:
+gear:
+  accepted: [cog]
   syllables: 1
-  firstSound: h
-  lastSound: k
-  rhyme: book
-  describe: A curved piece of metal to hang things on.
-  sentence: You screw one into the ceiling for a plant.
-  phrase: Hang your keys on the…
+  firstSound: g
+  lastSound: r
+  rhyme: near
+  describe: A toothed wheel that turns inside a machine.
+  sentence: You pick a lower one to bike up a hill.
+  phrase: Shift the car into second…
   answers:
-    function: hanging things up
-    shape: curved
+    function: turning other wheels
+    shape: round, with teeth
     material: metal
-    location: on a wall or ceiling
+    location: inside a machine
 
 chain:
   syllables: 1

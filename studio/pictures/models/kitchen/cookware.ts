@@ -9,6 +9,7 @@ import {
   part,
   pipe,
   point,
+  random,
   ring,
   sheet,
   slab,
@@ -119,9 +120,9 @@ export function colander(): Part {
 export function cuttingBoard(): Part {
   const outline = `M-1.4,-1.1 H1.1 Q1.4,-1.1 1.4,-.8 V-.55 Q1.4,-.25 1.7,-.25 H2.2 C2.65,-.3 2.65,.3 2.2,.25 H1.7 Q1.4,.25 1.4,.55 V.8 Q1.4,1.1 1.1,1.1 H-1.4 Q-1.7,1.1 -1.7,.8 V-.8 Q-1.7,-1.1 -1.4,-1.1 Z ${circlePath(2.25, 0, 0.13)}`;
   const scores = times(
-    22,
-    (index) =>
-      `<path d="M${70 + ((index * 53) % 160)},${55 + ((index * 31) % 60)} l${((index * 17) % 40) - 20},50"/>`
+    40,
+    () =>
+      `<path d="M${random(55, 255)},${random(45, 130)} l${random(-8, 25)},${random(20, 60)}" opacity="${random(0.3, 0.7)}"/>`
   ).join("");
   const marks = `<rect x="17" y="17" width="276" height="186" rx="20" fill="none" stroke="#80522a" stroke-width="6"/><g stroke="#ecd0a0" stroke-width=".8">${scores}</g>`;
   return lying(

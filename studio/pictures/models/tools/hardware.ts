@@ -132,23 +132,29 @@ export function hinge(): Part {
   );
 }
 
-export function hook(): Part {
-  const curve = tube(
-    "0,0 0,-.4 .2,-.7 .68,-1.05 .85,-1.65 .5,-2.2 -.1,-2.35 -.65,-2.05 -.85,-1.5 -.9,-1.1",
-    (along) => 0.13 * Math.sqrt(1 - ease(along, 0.93, 1.01)),
-    120,
-    24
+export function gear(): Part {
+  const onWheel = (radius: number, share: number): Point =>
+    point(radius).applyAxisAngle(point(0, 0, 1), share * TURN);
+  const tooth = readRows("1.3,0 1.48,.05 1.62,.18 1.62,.34 1.48,.47 1.3,.52");
+  const rim = times(16, (index) =>
+    tooth.map(([radius, share]) => onWheel(radius, (index + share) / 16))
+  )
+    .flat()
+    .map(({ x, y }) => `${x},${y}`);
+  const holes = times(5, (index) => onWheel(0.8, index / 5)).map(({ x, y }) =>
+    circlePath(x, y, 0.24)
   );
   return lying(
     group(
-      part(curve, brass),
-      part(turned("0,-.14 .16,-.14 .4,0 .4,.05 0,.05"), brass),
-      part(woodThread(0.17, 0.96, 0.16), brass)
-        .turn(180)
-        .at(0, 1)
+      part(
+        slab(`M${rim.join(" L")} Z ${circlePath(0, 0, 0.35)} ${holes.join(" ")}`, 0.36, 0.025),
+        zinc
+      ),
+      part(turned(".28,-.18 .48,-.18 .48,.36 .28,.36 .28,-.18"), zinc).turn(90),
+      part(turned("1.24,.1 1.24,.25 1.12,.25 1.1,.1"), zinc).turn(90)
     ),
-    62,
-    20
+    52,
+    10
   );
 }
 
