@@ -17,7 +17,7 @@ owl:
   syllables: 1
   firstSound: aʊ
   lastSound: l
-  rhyme: growl
+  rhyme: towel
   describe: A night bird with big eyes that hoots.
   sentence: It hunts mice after dark.
   phrase: He's as wise as an…

@@ -32,7 +32,7 @@ gorilla:
   firstSound: g
   lastSound: ə
   rhyme: vanilla
-  describe: The largest ape, which beats its chest.
+  describe: A huge, black, hairy jungle animal that beats its chest.
   sentence: A big silverback leads the family.
   phrase: King Kong was a giant…
   answers:
