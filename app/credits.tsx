@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import modelCredits from "../assets/content/modelCredits.json";
+import photoCredits from "../assets/content/photoCredits.json";
+import { PlainRow, RowLabel } from "../components/form";
+import { Group } from "../components/layout";
+import { ListScreen } from "../components/screen";
+import { CREDITS } from "../constants/credits";
+
+const ALL_CREDITS = [
+  ...CREDITS,
+  ...photoCredits.map((credit) => ({ ...credit, kind: "photograph" as const })),
+  ...modelCredits.map((credit) => ({ ...credit, kind: "model" as const })),
+].map((credit, index) => ({ ...credit, id: String(index) }));
+
+export default function Credits() {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      title={t("credits.title")}
+      items={ALL_CREDITS}
+      itemHeight={64}
+      renderItem={({ kind, title, author, license }) => (
+        <Group>
+          <PlainRow>
+            <RowLabel label={t(`credits.${kind}`, { title })} detail={`${author} · ${license}`} />
+          </PlainRow>
+        </Group>
+      )}
+    />
+  );
+}

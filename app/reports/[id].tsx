@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ClientChooser } from "../../components/clients";
+import { DeleteDialog } from "../../components/dialog";
+import { LinkRow } from "../../components/form";
+import { Group } from "../../components/layout";
+import { ReportScreen, WithReport } from "../../components/report";
+import { goBack } from "../../hooks/navigation";
+import { useAppDispatch } from "../../hooks/useStore";
+import { deleteReport, moveReport } from "../../store/reportActions";
+
+export default function SavedReport() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [dialog, setDialog] = useState<"move" | "delete">();
+  const close = (): void => setDialog(undefined);
+  return (
+    <WithReport>
+      {(session) => (
+        <ReportScreen session={session}>
+          <Group>
+            <LinkRow icon="move" label={t("reports.move")} onTap={() => setDialog("move")} />
+            <LinkRow
+              icon="delete"
+              tone="danger"
+              label={t("reports.delete")}
+              onTap={() => setDialog("delete")}
+            />
+          </Group>
+          {dialog === "move" && (
+            <ClientChooser
+              title={t("reports.move")}
+              chosen={session.clientId}
+              onChoose={(clientId) => dispatch(moveReport(session, clientId)).then(goBack)}
+              onClose={close}
+            />
+          )}
+          {dialog === "delete" && (
+            <DeleteDialog
+              title={t("reports.deleteTitle")}
+              body={t("reports.deleteBody")}
+              onDelete={() => dispatch(deleteReport(session)).then(goBack)}
+              onClose={close}
+            />
+          )}
+        </ReportScreen>
+      )}
+    </WithReport>
+  );
+}

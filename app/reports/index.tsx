@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ClientRow } from "../../components/clients";
+import { Problem } from "../../components/form";
+import { Group } from "../../components/layout";
+import { ReportRow, WithHistory } from "../../components/report";
+import { EmptyState, ListScreen } from "../../components/screen";
+import { progressHref } from "../../hooks/navigation";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectActiveClientId } from "../../store/selectors";
+
+export default function Reports() {
+  const { t } = useTranslation();
+  // Looking at someone's reports does not make them the active client.
+  const [clientId, setClientId] = useState(useAppSelector(selectActiveClientId));
+  const progress = {
+    icon: "progress" as const,
+    label: t("progress.title"),
+    onTap: () => router.push(progressHref(clientId)),
+  };
+  return (
+    <WithHistory title={t("reports.title")} clientId={clientId}>
+      {({ reports, unreadable }) => (
+        <ListScreen
+          title={t("reports.title")}
+          action={reports.length > 0 ? progress : undefined}
+          header={
+            <>
+              <Group>
+                <ClientRow clientId={clientId} onChange={setClientId} />
+              </Group>
+              <Problem>{unreadable > 0 && t("reports.unreadable", { count: unreadable })}</Problem>
+            </>
+          }
+          empty={
+            <EmptyState icon="reports" title={t("reports.empty")} body={t("reports.emptyHint")} />
+          }
+          items={reports}
+          itemHeight={72}
+          renderItem={(report) => <ReportRow report={report} clientId={clientId} />}
+        />
+      )}
+    </WithHistory>
+  );
+}

@@ -1,0 +1,64 @@
+import { Redirect } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useTheme } from "styled-components/native";
+
+import { Choice } from "../components/form";
+import { Grid } from "../components/layout";
+import { EmptyState, ListScreen } from "../components/screen";
+import { ListTile, useWordSearch } from "../components/words";
+import { goBack } from "../hooks/navigation";
+import { useClientName, useRouteClient } from "../hooks/useClient";
+import { useAppSelector } from "../hooks/useStore";
+import { selectAudience } from "../store/selectors";
+import type { ClientId } from "../therapy/client";
+import { isAvailable } from "../therapy/pool";
+import { NOUN_CATEGORIES } from "../therapy/vocabulary";
+
+export default function WordListRoute() {
+  const clientId = useRouteClient();
+  return clientId === undefined ? <Redirect href="/" /> : <WordList clientId={clientId} />;
+}
+
+function WordList({ clientId }: { clientId: ClientId }) {
+  const { t } = useTranslation();
+  const { width } = useTheme().layout;
+  const name = useClientName(clientId);
+  const audience = useAppSelector((state) => selectAudience(state, clientId));
+  const { wordList } = audience;
+  const { found, searchField, categoryPicker } = useWordSearch(NOUN_CATEGORIES);
+  // The list as it was when asked for, so that a picture does not vanish from under the finger.
+  const [chosen, setChosen] = useState<string[]>();
+  const words = found.filter(
+    (word) => chosen?.includes(word.id) ?? isAvailable(word, "practice", audience)
+  );
+
+  return (
+    <ListScreen
+      title={t("sources.list")}
+      subtitle={name}
+      status={t("wordList.chosen", { count: wordList.length })}
+      action={{ icon: "check", label: t("common.done"), onTap: goBack }}
+      header={
+        <>
+          {searchField}
+          <Grid columns={2} gap={6}>
+            {categoryPicker}
+            <Choice
+              role="checkbox"
+              icon="list"
+              label={t("wordList.onlyChosen")}
+              checked={Boolean(chosen)}
+              onTap={() => setChosen(chosen ? undefined : wordList)}
+            />
+          </Grid>
+        </>
+      }
+      empty={<EmptyState icon="search" title={t("words.noMatch")} body={t("words.noMatchHint")} />}
+      items={words}
+      itemHeight={140}
+      columns={Math.min(6, Math.floor(width / 124))}
+      renderItem={(word) => <ListTile word={word} clientId={clientId} />}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import styled, { useTheme } from "styled-components/native";
+
+import type { IconName } from "../../constants/glyphs";
+import { TARGET, type Tone } from "../../constants/theme";
+import { Tap, type TapProps } from "../tap";
+import { Icon, Text } from "../text";
+
+const LOOKS = {
+  primary: { fill: "accent", edge: "accent", ink: "card" },
+  plain: { fill: "card", edge: "outline", ink: "text" },
+  muted: { fill: "page", edge: "hairline", ink: "soft" },
+  quiet: { fill: "card", edge: "card", ink: "accent" },
+  chosen: { fill: "wash", edge: "accent", ink: "accent" },
+  correct: { fill: "correctWash", edge: "correct", ink: "correct" },
+  correctChosen: { fill: "correct", edge: "correct", ink: "card" },
+  notYet: { fill: "notYetWash", edge: "notYet", ink: "notYet" },
+  notYetChosen: { fill: "notYet", edge: "notYet", ink: "card" },
+  danger: { fill: "danger", edge: "danger", ink: "card" },
+  quietDanger: { fill: "card", edge: "card", ink: "danger" },
+} satisfies Record<string, Record<string, Tone>>;
+export type ButtonLook = keyof typeof LOOKS;
+
+interface Props extends TapProps {
+  icon: IconName;
+  /** A shorter text to show, where `label` also names the row that the button is in. */
+  shown?: string;
+  look?: ButtonLook;
+  /** The icon above a small label, for a narrow space. */
+  stacked?: boolean;
+  /** Its share of a row's width. */
+  grow?: number;
+}
+
+export function Button({ icon, shown, look = "plain", stacked = false, grow = 0, ...tap }: Props) {
+  const { layout } = useTheme();
+  const { ink } = LOOKS[look];
+  const isLarge = stacked && grow > 0 && layout.isTablet;
+  return (
+    <Pill $look={look} $stacked={stacked} $grow={grow} $height={isLarge ? 96 : TARGET} {...tap}>
+      <Icon name={icon} tone={ink} size={isLarge ? 34 : 26} />
+      <Text
+        variant={stacked && !isLarge ? "label" : "largeLabel"}
+        tone={ink}
+        centered
+        numberOfLines={2}
+      >
+        {shown ?? tap.label}
+      </Text>
+    </Pill>
+  );
+}
+
+const Pill = styled(Tap)<{ $look: ButtonLook; $stacked: boolean; $grow: number; $height: number }>`
+  ${({ $grow }) => ($grow ? `flex: ${$grow};` : "")}
+  flex-direction: ${({ $stacked }) => ($stacked ? "column" : "row")};
+  align-items: center;
+  justify-content: center;
+  gap: ${({ $stacked }) => ($stacked ? 1 : 8)}px;
+  min-height: ${({ $height }) => $height}px;
+  padding: 0 ${({ $stacked, $grow }) => ($stacked ? 2 : 10) + ($grow ? 0 : 6)}px;
+  border: 1.5px solid ${({ theme, $look }) => theme.colors[LOOKS[$look].edge]};
+  border-radius: ${({ $stacked }) => ($stacked ? 20 : TARGET / 2)}px;
+  background-color: ${({ theme, $look }) => theme.colors[LOOKS[$look].fill]};
+`;

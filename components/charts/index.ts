@@ -1,0 +1,3 @@
+export * from "./AccuracyChart";
+export * from "./Bar";
+export * from "./Ring";

@@ -1,0 +1,3 @@
+export * from "./ClientList";
+export * from "./ClientRow";
+export * from "./DeleteClientDialog";

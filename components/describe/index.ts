@@ -1,0 +1,2 @@
+export { answerText } from "./Answer";
+export * from "./Describe";

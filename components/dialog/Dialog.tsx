@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type LayoutRectangle, Modal, ScrollView } from "react-native";
+import styled from "styled-components/native";
+
+import type { IconName } from "../../constants/glyphs";
+import { TARGET } from "../../constants/theme";
+import { tapGate } from "../../therapy/tapGate";
+import { Button, type ButtonLook } from "../button";
+import { Text } from "../text";
+
+const PADDING = 16;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Covers the screen, without leaving it. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+interface Props extends SheetProps {
+  body?: string;
+  confirm: { label: string; icon: IconName; look?: ButtonLook; onTap: () => void };
+  cancelLabel?: string;
+}
+
+export function Dialog({ title, body, confirm, cancelLabel, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const [finger] = useState(tapGate.lastPlace);
+  const [card, setCard] = useState<LayoutRectangle>();
+  // The confirm button must not appear under the finger that opened the dialog.
+  const isSwapped = Boolean(
+    finger &&
+    card &&
+    finger.x > card.x + card.width / 2 &&
+    Math.abs(finger.y - (card.y + card.height - PADDING - TARGET / 2)) < TARGET
+  );
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Scrim behavior="padding">
+        <Box
+          $isPlaced={Boolean(card)}
+          onLayout={({ nativeEvent }) => setCard(card ?? nativeEvent.layout)}
+        >
+          <ScrollView contentContainerStyle={{ gap: 12 }} keyboardShouldPersistTaps="handled">
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {body ? <Text>{body}</Text> : null}
+            {children}
+          </ScrollView>
+          <Buttons $isSwapped={isSwapped}>
+            <Button
+              grow={1}
+              icon="close"
+              label={cancelLabel ?? t("common.cancel")}
+              onTap={onClose}
+            />
+            <Button grow={1} look="primary" {...confirm} />
+          </Buttons>
+        </Box>
+      </Scrim>
+    </Sheet>
+  );
+}
+
+const Scrim = styled.KeyboardAvoidingView`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Box = styled.View<{ $isPlaced: boolean }>`
+  gap: ${PADDING}px;
+  width: 94%;
+  max-width: 520px;
+  max-height: 92%;
+  padding: ${PADDING}px;
+  border-radius: 28px;
+  opacity: ${({ $isPlaced }) => ($isPlaced ? 1 : 0)};
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Buttons = styled.View<{ $isSwapped: boolean }>`
+  flex-direction: ${({ $isSwapped }) => ($isSwapped ? "row-reverse" : "row")};
+  gap: 8px;
+`;

@@ -1,0 +1,3 @@
+export * from "./DeleteDialog";
+export * from "./Dialog";
+export * from "./TextDialog";

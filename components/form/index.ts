@@ -1,0 +1,5 @@
+export * from "./Choices";
+export * from "./Field";
+export * from "./options";
+export * from "./Picker";
+export * from "./rows";

@@ -1,0 +1,37 @@
+import type { TFunction } from "i18next";
+import type { z } from "zod";
+
+import type { en } from "../../locales/en";
+import { type Category, WORD_TYPES, type WordType } from "../../therapy/vocabulary";
+import { CATEGORY_ICONS } from "../text";
+import type { Option } from "./Choices";
+
+export const categoryOptions = (
+  t: TFunction,
+  categories: readonly Category[]
+): Option<Category>[] =>
+  categories.map((value) => ({
+    value,
+    label: t(`categories.${value}`),
+    icon: CATEGORY_ICONS[value],
+  }));
+
+export const categoryFilterOptions = (
+  t: TFunction,
+  categories: readonly Category[]
+): Option<Category | "all">[] => [
+  { value: "all", label: t("categories.all"), icon: "all" },
+  ...categoryOptions(t, categories),
+];
+
+export const wordTypeOptions = (t: TFunction): Option<WordType>[] =>
+  WORD_TYPES.map((value) => ({ value, label: t(`wordTypes.${value}`), icon: value }));
+
+/** The form schemas give keys of `problems` as their messages. */
+export function problemText(
+  t: TFunction,
+  issue: z.core.$ZodIssue | undefined,
+  limit = 0
+): string | undefined {
+  return issue && t(`problems.${issue.message as keyof typeof en.problems}`, { limit });
+}

@@ -1,0 +1,77 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import styled, { useTheme } from "styled-components/native";
+
+import { HUES } from "../../constants/colors";
+import type { Part } from "../../therapy/vocabulary";
+import { Column, Measured } from "../layout";
+import { Tap } from "../tap";
+import { Icon, Text } from "../text";
+
+export function PartTile({ part }: { part: Part }) {
+  const { t } = useTranslation();
+  const { isTablet, isTight } = useTheme().layout;
+  return (
+    <Key label={t(`parts.${part}`)} onTap={() => router.push(`/setup/${part}`)}>
+      <Face colors={HUES[part].gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
+        <Measured>
+          {({ width, height }) => {
+            const size = Math.min(width * 0.7, height, 170);
+            return (
+              <Disc $size={size}>
+                <Icon name={part} tone="onGradient" size={Math.round(Math.max(size * 0.56, 28))} />
+              </Disc>
+            );
+          }}
+        </Measured>
+        <Words $gap={4}>
+          <Text
+            variant={isTablet ? "title" : "headline"}
+            tone="onGradient"
+            centered
+            maxFontSizeMultiplier={1.1}
+          >
+            {t(`parts.${part}`)}
+          </Text>
+          {!isTight && (
+            <Text
+              variant={isTablet ? "body" : "detail"}
+              tone="onGradient"
+              centered
+              maxFontSizeMultiplier={1.1}
+            >
+              {t(`home.about.${part}`)}
+            </Text>
+          )}
+        </Words>
+      </Face>
+    </Key>
+  );
+}
+
+const Key = styled(Tap)`
+  flex: 1;
+`;
+
+const Face = styled(LinearGradient)`
+  flex: 1;
+  gap: 4px;
+  padding: ${({ theme }) => theme.layout.gap * 2}px 6px;
+  border-radius: 24px;
+`;
+
+const Disc = styled.View<{ $size: number }>`
+  align-items: center;
+  justify-content: center;
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: 999px;
+  background-color: ${({ theme }) => theme.colors.sheen};
+`;
+
+// One height for one line or two, so that the four icons stay level.
+const Words = styled(Column)`
+  justify-content: center;
+  min-height: ${({ theme }) => (theme.layout.isTight ? 54 : 82)}px;
+`;

@@ -1,0 +1,68 @@
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import styled, { useTheme } from "styled-components/native";
+
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { selectActiveSession, selectListSetup, selectPool } from "../../store/selectors";
+import { beginSession } from "../../store/sessionActions";
+import type { ClientId } from "../../therapy/client";
+import { Button } from "../button";
+import { Row } from "../layout";
+
+/** The one-tap ways in: the client's own practice, and anything that was left unfinished. */
+export function Shortcuts({ clientId }: { clientId: ClientId }) {
+  const { t } = useTranslation();
+  const { isRoomy } = useTheme().layout;
+  const dispatch = useAppDispatch();
+  const setup = useAppSelector((state) => selectListSetup(state, clientId));
+  const hasList = useAppSelector(
+    (state) => selectPool(state, clientId, "practice", setup).length > 0
+  );
+  const paused = useAppSelector((state) => selectActiveSession(state)?.part);
+  const draftId = useAppSelector((state) => Object.keys(state.drafts).at(0));
+
+  async function startList(): Promise<void> {
+    await dispatch(beginSession("practice", setup));
+    router.push("/session/practice");
+  }
+
+  const shortcuts = compact([
+    draftId &&
+      ({
+        look: "chosen",
+        icon: "edit",
+        label: t("home.finishWord"),
+        onTap: () => router.push(`/words/${draftId}`),
+      } as const),
+    paused &&
+      ({
+        look: "chosen",
+        icon: "again",
+        label: t("home.resume", { part: t(`parts.${paused}`) }),
+        onTap: () => router.push(`/session/${paused}`),
+      } as const),
+    hasList &&
+      ({ look: "primary", icon: "play", label: t("home.startList"), onTap: startList } as const),
+  ]);
+
+  return (
+    shortcuts.length > 0 && (
+      <Strip>
+        {shortcuts.map((shortcut) => (
+          <Button
+            key={shortcut.icon}
+            grow={1}
+            stacked={shortcuts.length > 1 && !isRoomy}
+            {...shortcut}
+          />
+        ))}
+      </Strip>
+    )
+  );
+}
+
+const Strip = styled(Row)`
+  align-items: stretch;
+  min-height: ${({ theme }) => (theme.layout.isTight ? 64 : 92)}px;
+`;

@@ -1,0 +1,2 @@
+export * from "./PartTile";
+export * from "./Shortcuts";

@@ -1,0 +1,2 @@
+export * from "./NamingTest";
+export * from "./TestStart";

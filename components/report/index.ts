@@ -1,0 +1,3 @@
+export * from "./loading";
+export * from "./ReportRow";
+export * from "./ReportScreen";

@@ -1,0 +1,138 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled, { useTheme } from "styled-components/native";
+
+import type { IconName } from "../../constants/glyphs";
+import { goBack } from "../../hooks/navigation";
+import { Button } from "../button";
+import { Fill, HandedFill, HandedRow } from "../layout";
+import type { TapProps } from "../tap";
+import { Text } from "../text";
+import { Page } from "./Page";
+import type { Paging } from "./usePaging";
+
+const WIDEST_CONTENT = 1040;
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** The main action, which stays in view. */
+  action?: TapProps & { icon: IconName };
+  /** A line that stays in view with the action. */
+  status?: string;
+}
+
+/** The space either side of a screen's content. */
+export function useMargin(): number {
+  const { width, gutter } = useTheme().layout;
+  return Math.max(gutter, (width - WIDEST_CONTENT) / 2);
+}
+
+/** Back and a title above; page buttons and the main action below, or beside on a phone's side. */
+export function Screen({
+  title,
+  subtitle,
+  onBack = goBack,
+  action,
+  status,
+  paging,
+  children,
+}: ScreenProps & { paging?: Paging; children: ReactNode }) {
+  const { t } = useTranslation();
+  const { isShort } = useTheme().layout;
+  const margin = useMargin();
+  const isPaged = paging && (paging.canGoUp || paging.canGoDown);
+  const controls = (isPaged || action) && (
+    <>
+      {isPaged && (
+        <Button
+          stacked
+          icon="pageUp"
+          shown={t("common.up")}
+          label={t("common.pageUp")}
+          disabled={!paging.canGoUp}
+          onTap={() => paging.turn(-1)}
+        />
+      )}
+      {isPaged && (
+        <Button
+          stacked
+          icon="pageDown"
+          shown={t("common.down")}
+          label={t("common.pageDown")}
+          disabled={!paging.canGoDown}
+          onTap={() => paging.turn(1)}
+        />
+      )}
+      {action && <Button look="primary" grow={1} stacked={isShort} {...action} />}
+    </>
+  );
+  const statusLine = status ? (
+    <Text variant="largeLabel" centered role="status">
+      {status}
+    </Text>
+  ) : null;
+
+  return (
+    <Page>
+      <HandedFill gap={0}>
+        <Fill>
+          <Header $margin={margin}>
+            <Button stacked look="quiet" icon="back" label={t("common.back")} onTap={onBack} />
+            <Fill>
+              <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="detail" tone="soft" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Fill>
+            {isShort && statusLine}
+          </Header>
+          {children}
+        </Fill>
+        {isShort && controls && <Rail>{controls}</Rail>}
+      </HandedFill>
+      {!isShort && controls && (
+        <Footer>
+          {statusLine}
+          <Controls>{controls}</Controls>
+        </Footer>
+      )}
+    </Page>
+  );
+}
+
+const Header = styled.View<{ $margin: number }>`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: ${({ theme }) => (theme.layout.isTight ? 6 : 12)}px ${({ $margin }) => $margin}px;
+`;
+
+const Dock = styled.View`
+  gap: 8px;
+  padding: 8px;
+  border: 1px solid ${({ theme }) => theme.colors.hairline};
+  border-radius: 28px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Footer = styled(Dock)`
+  align-self: center;
+  width: ${({ theme }) => Math.min(theme.layout.width - 12, 620)}px;
+  margin: 4px 0 ${({ theme }) => theme.layout.gap}px;
+`;
+
+const Rail = styled(Dock)`
+  justify-content: center;
+  width: 112px;
+  margin: 6px;
+`;
+
+const Controls = styled(HandedRow)`
+  justify-content: center;
+`;

@@ -1,0 +1,5 @@
+export * from "./EmptyState";
+export * from "./ListScreen";
+export * from "./Page";
+export * from "./Screen";
+export * from "./ScrollScreen";

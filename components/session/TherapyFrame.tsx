@@ -1,0 +1,99 @@
+import { useKeepAwake } from "expo-keep-awake";
+import type { ReactNode } from "react";
+import styled, { useTheme } from "styled-components/native";
+
+import { Fill, HandedFill, HandedRow } from "../layout";
+import { Page } from "../screen";
+
+interface Props {
+  topBar: ReactNode;
+  stage: ReactNode;
+  caption: ReactNode;
+  /** On a small phone. Larger screens give the caption more. */
+  captionHeight?: number;
+  /** Tiles, given whether they stand in one column beside the picture. */
+  tools?: (isLadder: boolean) => ReactNode;
+  actions: ReactNode;
+}
+
+/** The layout of every therapy screen. It never scrolls, and its controls never move. */
+export function TherapyFrame({
+  topBar,
+  stage,
+  caption,
+  captionHeight = 84,
+  tools,
+  actions,
+}: Props) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { isWide, isTablet, isTight, gap } = useTheme().layout;
+  const isLadder = isTablet && !isWide;
+  const actionCard = (
+    <Panel>
+      {!isLadder && tools?.(false)}
+      <HandedRow gap={gap}>{actions}</HandedRow>
+    </Panel>
+  );
+
+  if (isWide) {
+    return (
+      <Page>
+        <Margins>
+          {isTablet && topBar}
+          <HandedFill gap={gap * 2}>
+            <Fill>{stage}</Fill>
+            <Side>
+              {!isTablet && topBar}
+              <Fill>{caption}</Fill>
+              {actionCard}
+            </Side>
+          </HandedFill>
+        </Margins>
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <Margins>
+        {topBar}
+        <HandedFill gap={gap}>
+          <Fill>{stage}</Fill>
+          {isLadder && tools && <Ladder>{tools(true)}</Ladder>}
+        </HandedFill>
+        <CaptionSpace $height={captionHeight + (isTablet ? 90 : isTight ? 0 : 36)}>
+          {caption}
+        </CaptionSpace>
+        {actionCard}
+      </Margins>
+    </Page>
+  );
+}
+
+const Margins = styled.View`
+  flex: 1;
+  gap: ${({ theme }) => theme.layout.gap}px;
+  padding: ${({ theme }) => (theme.layout.isTablet ? 20 : theme.layout.gap + 2)}px;
+  user-select: none;
+`;
+
+const Panel = styled.View`
+  gap: ${({ theme }) => theme.layout.gap * 1.5}px;
+  padding: ${({ theme }) => theme.layout.gap + 2}px;
+  border-radius: 24px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Ladder = styled(Panel)`
+  align-self: center;
+  width: 200px;
+`;
+
+const Side = styled.View`
+  gap: ${({ theme }) => theme.layout.gap}px;
+  width: ${({ theme }) => (theme.layout.isTablet ? 42 : 50)}%;
+  min-width: 284px;
+`;
+
+const CaptionSpace = styled.View<{ $height: number }>`
+  height: ${({ $height }) => $height}px;
+`;

@@ -1,0 +1,2 @@
+export * from "./Startup";
+export * from "./Trouble";

@@ -1,0 +1,105 @@
+import { selectionAsync } from "expo-haptics";
+import { noop } from "es-toolkit";
+import { type ReactNode, useRef } from "react";
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+import { TARGET } from "../../constants/theme";
+import { isSwipe, type Place, tapGate } from "../../therapy/tapGate";
+
+export interface TapProps {
+  /** What a screen reader says. It must never give away the word being asked for. */
+  label: string;
+  onTap: () => void;
+  role?: "button" | "checkbox" | "radio";
+  checked?: boolean;
+  expanded?: boolean;
+  disabled?: boolean;
+}
+
+const IS_BROWSER = Platform.OS === "web";
+const NEVER = 2 ** 30;
+const BASE: ViewStyle = { minWidth: TARGET, minHeight: TARGET };
+const PRESSED: ViewStyle = { opacity: 0.7, transform: [{ translateY: 2 }] };
+const DISABLED: ViewStyle = { opacity: 0.38 };
+
+const placeOf = ({ nativeEvent }: GestureResponderEvent): Place => ({
+  x: nativeEvent.pageX,
+  y: nativeEvent.pageY,
+});
+
+/** The one pressable: 64 points, a label, the tremor gate, and no answer to a swipe. */
+export function Tap({
+  label,
+  onTap,
+  role = "button",
+  checked,
+  expanded,
+  disabled,
+  style,
+  children,
+}: TapProps & { style?: StyleProp<ViewStyle>; children: ReactNode }) {
+  const pressedAt = useRef<Place>(undefined);
+
+  function act(place?: Place): void {
+    if (tapGate.accept(performance.now(), place)) {
+      onTap();
+      if (!IS_BROWSER) {
+        selectionAsync().catch(noop);
+      }
+    }
+  }
+
+  function release(event: GestureResponderEvent): void {
+    const [from, to] = [pressedAt.current, placeOf(event)];
+    pressedAt.current = undefined;
+    if (!from || !isSwipe(from, to)) {
+      act(to);
+    }
+  }
+
+  const browserProps = IS_BROWSER && {
+    delayPressIn: 0,
+    // A browser sends no click after a slow or drifting touch, so the lift itself counts.
+    onPressOut(event: GestureResponderEvent) {
+      if (event.type === "touchend") {
+        release(event);
+        if (event.cancelable) {
+          event.preventDefault();
+        }
+      }
+    },
+    // With a long-press handler, even one that never fires, no context menu interrupts a slow touch.
+    onLongPress: noop,
+    delayLongPress: NEVER,
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key === " " && role !== "button") {
+        event.preventDefault();
+        act();
+      }
+    },
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      aria-expanded={expanded}
+      disabled={disabled}
+      onPressIn={(event) => {
+        pressedAt.current = placeOf(event);
+      }}
+      onPress={release}
+      style={({ pressed }) => [BASE, style, pressed && PRESSED, disabled && DISABLED]}
+      {...browserProps}
+    >
+      {children}
+    </Pressable>
+  );
+}

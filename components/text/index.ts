@@ -1,0 +1,4 @@
+export { FittedText } from "./FittedText";
+export { Icon } from "./Icon";
+export * from "./icons";
+export { Text } from "./Text";

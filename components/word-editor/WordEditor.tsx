@@ -1,0 +1,137 @@
+import { isEqual } from "es-toolkit";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { goBack, useLeaveGuard } from "../../hooks/navigation";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { selectActiveClientId, selectBuiltInsById } from "../../store/selectors";
+import { saveWord } from "../../store/wordActions";
+import { draftClosed, draftKept, NEW_WORD, wordRestored } from "../../store/words";
+import type { Word } from "../../therapy/word";
+import { blankForm, toForm, type WordForm, wordFormSchema } from "../../therapy/wordForm";
+import { Dialog } from "../dialog";
+import { LinkRow, problemText } from "../form";
+import { Group, Halves } from "../layout";
+import { ScrollScreen } from "../screen";
+import type { Editing } from "./editing";
+import { PhotoSection } from "./PhotoSection";
+import { TextsSection } from "./TextsSection";
+import { OwnerSection, PartsSection, WordSection } from "./WordSection";
+
+/** Edits a word of the user's, customizes a built-in one or, given none, makes a new one. */
+export function WordEditor({ word }: { word?: Word }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const id = word?.id ?? NEW_WORD;
+  const builtIn = useAppSelector((state) => selectBuiltInsById(state)[id]);
+  const clientId = useAppSelector(selectActiveClientId);
+  const draft = useAppSelector((state): WordForm | undefined => state.drafts[id]);
+  const saved = word ? toForm(word) : blankForm(clientId);
+  const form = draft ?? saved;
+  const checked = wordFormSchema(!builtIn).safeParse(form);
+  const [flagged, setFlagged] = useState<string[]>([]);
+  const [rewinds, setRewinds] = useState(0);
+  const [stage, setStage] = useState<"restoring" | "done">();
+  const leaving = useLeaveGuard(Boolean(draft));
+
+  // Leaving waits for the render in which the guard is lifted.
+  useEffect(() => {
+    if (stage === "done") {
+      goBack();
+    }
+  }, [stage]);
+
+  // Only what was wrong when Save was tapped is flagged, so a field just added is not scolded.
+  const issues = checked.error?.issues.filter(({ path }) => flagged.includes(path.join("."))) ?? [];
+  const editing: Editing = {
+    form,
+    onChange(change) {
+      const changed = { ...form, ...change };
+      dispatch(isEqual(changed, saved) ? draftClosed(id) : draftKept({ id, form: changed }));
+    },
+    problemOf: (field, limit) =>
+      problemText(
+        t,
+        issues.find(({ path }) => path.join(".").startsWith(field)),
+        limit
+      ),
+  };
+
+  function finish(): void {
+    dispatch(draftClosed(id));
+    setStage("done");
+  }
+
+  function save(): void {
+    if (checked.success) {
+      dispatch(saveWord(id, checked.data));
+      return finish();
+    }
+    const paths = checked.error.issues.map(({ path }) => path.join("."));
+    setFlagged(paths);
+    setRewinds(rewinds + Number(paths.includes("photo") || paths.includes("text")));
+  }
+
+  function restore(): void {
+    dispatch(wordRestored(id));
+    finish();
+  }
+
+  function discard(): void {
+    leaving?.leave();
+    dispatch(draftClosed(id));
+  }
+
+  return (
+    <ScrollScreen
+      title={t(builtIn ? "words.customize" : word ? "editor.editTitle" : "words.add")}
+      subtitle={builtIn && t("editor.builtInNote")}
+      rewinds={rewinds}
+      status={issues.length > 0 ? t("editor.toFix", { count: issues.length }) : undefined}
+      action={{ icon: "check", label: t("common.save"), onTap: save }}
+    >
+      <Halves
+        first={
+          <>
+            <PhotoSection {...editing} image={builtIn?.image} />
+            <WordSection {...editing} builtIn={builtIn} />
+            {!builtIn && <OwnerSection {...editing} />}
+          </>
+        }
+        second={
+          <>
+            <TextsSection {...editing} />
+            <PartsSection {...editing} />
+            {word?.source === "customized" && (
+              <Group>
+                <LinkRow
+                  icon="undo"
+                  label={t("editor.restore")}
+                  detail={t("editor.restoreBody")}
+                  onTap={() => setStage("restoring")}
+                />
+              </Group>
+            )}
+          </>
+        }
+      />
+      {stage === "restoring" && (
+        <Dialog
+          title={t("editor.restoreTitle")}
+          body={t("editor.restoreBody")}
+          confirm={{ label: t("editor.restore"), icon: "undo", onTap: restore }}
+          onClose={() => setStage(undefined)}
+        />
+      )}
+      {leaving && (
+        <Dialog
+          title={t("editor.leaveTitle")}
+          body={t("editor.leaveBody")}
+          cancelLabel={t("editor.keepEditing")}
+          confirm={{ label: t("editor.discard"), icon: "delete", look: "danger", onTap: discard }}
+          onClose={leaving.stay}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,115 @@
+import { range, xor } from "es-toolkit";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useClientName } from "../../hooks/useClient";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectActiveClientId, selectListings } from "../../store/selectors";
+import { fold } from "../../therapy/text";
+import { CATEGORIES, NOUN_CATEGORIES } from "../../therapy/vocabulary";
+import type { Word } from "../../therapy/word";
+import {
+  afterRetyping,
+  MOST_SYLLABLES,
+  possibleParts,
+  USUAL_CATEGORIES,
+  WORD_LIMIT,
+} from "../../therapy/wordForm";
+import { categoryOptions, Choices, Field, Notice, Picker, Problem, wordTypeOptions } from "../form";
+import { Card, Grid, Section } from "../layout";
+import type { Editing } from "./editing";
+
+export function WordSection({ form, onChange, problemOf, builtIn }: Editing & { builtIn?: Word }) {
+  const { t } = useTranslation();
+  const typed = fold(form.text);
+  const isRepeat = useAppSelector(
+    (state) =>
+      !builtIn &&
+      selectListings(state).some(({ key, word }) => key === typed && word.source !== "custom")
+  );
+  return (
+    <Card>
+      <Field
+        label={t("editor.word")}
+        value={form.text}
+        autoCapitalize="none"
+        error={problemOf("text", WORD_LIMIT)}
+        onChangeText={(text) => onChange({ text, ...afterRetyping(form, text, builtIn) })}
+      />
+      {isRepeat && <Notice>{t("editor.repeats")}</Notice>}
+      {builtIn && typed !== fold(builtIn.text) && <Notice>{t("editor.renamed")}</Notice>}
+      <Grid columns={2} gap={6}>
+        {!builtIn && (
+          <Picker
+            label={t("editor.type")}
+            options={wordTypeOptions(t)}
+            value={form.type}
+            onChange={(type) =>
+              type !== form.type && onChange({ type, category: USUAL_CATEGORIES[type] })
+            }
+          />
+        )}
+        <Picker
+          label={t("editor.category")}
+          options={categoryOptions(t, form.type === "noun" ? NOUN_CATEGORIES : CATEGORIES)}
+          value={form.category}
+          onChange={(category) => onChange({ category })}
+        />
+        <Picker
+          label={t("editor.syllables")}
+          options={range(1, MOST_SYLLABLES + 1).map((value) => ({ value, label: String(value) }))}
+          value={form.syllables}
+          onChange={(syllables) => onChange({ syllables })}
+        />
+      </Grid>
+    </Card>
+  );
+}
+
+export function PartsSection({ form, onChange, problemOf }: Editing) {
+  const { t } = useTranslation();
+  const parts = possibleParts(form);
+  return (
+    <Section heading={t("editor.parts")}>
+      <Card>
+        <Choices
+          columns={3}
+          options={parts.map((value) => ({ value, icon: value, label: t(`parts.${value}`) }))}
+          chosen={form.parts}
+          onTap={(part) => onChange({ parts: xor(form.parts, [part]) })}
+        />
+        {!parts.includes("describe") && (
+          <Notice>
+            {t(form.type === "noun" ? "editor.needsPrompt" : "editor.flashcardsOnly")}
+          </Notice>
+        )}
+        <Problem>{problemOf("parts")}</Problem>
+      </Card>
+    </Section>
+  );
+}
+
+export function OwnerSection({ form, onChange }: Editing) {
+  const { t } = useTranslation();
+  const activeId = useAppSelector(selectActiveClientId);
+  const [clientId] = useState(form.ownerId ?? activeId);
+  const name = useClientName(clientId);
+  return (
+    <Section heading={t("editor.owner")}>
+      <Card>
+        {clientId ? (
+          <Choices
+            options={[
+              { value: "client", icon: "client", label: name },
+              { value: "everyone", icon: "clients", label: t("editor.everyone") },
+            ]}
+            chosen={form.ownerId ? "client" : "everyone"}
+            onTap={(who) => onChange({ ownerId: who === "client" ? clientId : null })}
+          />
+        ) : (
+          <Notice icon="clients">{t("editor.forEveryone")}</Notice>
+        )}
+      </Card>
+    </Section>
+  );
+}

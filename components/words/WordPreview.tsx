@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+
+import { usePrepared, useVoice } from "../../hooks/useVoice";
+import { isWordItself, type Word } from "../../therapy/word";
+import { answerText } from "../describe";
+import { Group } from "../layout";
+import { PictureSheet, SpokenRow } from "../session";
+import { CUE_ICONS, PROMPT_ICONS } from "../text";
+
+export function WordPreview({ word, onClose }: { word: Word; onClose: () => void }) {
+  const { t } = useTranslation();
+  const voice = useVoice();
+  const cues = word.cues.filter(({ level, text }) => !isWordItself(level) || text !== word.text);
+  usePrepared([word, ...cues, ...word.prompts].map(({ audio }) => audio));
+  return (
+    <PictureSheet
+      title={word.text}
+      subtitle={`${t(`categories.${word.category}`)} · ${t("words.syllables", { count: word.syllables })}`}
+      word={word}
+      onClose={onClose}
+    >
+      <Group heading={t("editor.cues")}>
+        {cues.map(({ level, text, audio }) => (
+          <SpokenRow
+            key={level}
+            icon={CUE_ICONS[level]}
+            label={text}
+            detail={t(`cues.${level}`)}
+            clip={audio}
+            voice={voice}
+          />
+        ))}
+        <SpokenRow
+          icon="print"
+          label={word.text}
+          detail={
+            word.accepted.length > 0
+              ? t("words.accepted", { names: word.accepted.join(", ") })
+              : t("editor.word")
+          }
+          clip={word.audio}
+          voice={voice}
+        />
+      </Group>
+      {word.prompts.length > 0 && (
+        <Group heading={t("editor.prompts")}>
+          {word.prompts.map((prompt) => (
+            <SpokenRow
+              key={prompt.id}
+              icon={PROMPT_ICONS[prompt.id]}
+              label={answerText(t, prompt)}
+              detail={t(`prompts.${prompt.id}`)}
+              clip={prompt.audio}
+              voice={voice}
+            />
+          ))}
+        </Group>
+      )}
+    </PictureSheet>
+  );
+}

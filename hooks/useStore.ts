@@ -1,0 +1,6 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import type { Dispatch, State } from "../store/state";
+
+export const useAppDispatch = useDispatch.withTypes<Dispatch>();
+export const useAppSelector = useSelector.withTypes<State>();

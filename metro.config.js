@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// The audio packs.
+config.resolver.assetExts.push("clips");
+// The app never imports the studio, whose sources and caches are large.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]studio[\\/](node_modules|sources|\.cache|\.venv)[\\/]/,
+].flat();
+
+module.exports = config;
