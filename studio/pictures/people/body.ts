@@ -40,7 +40,7 @@ export function landmarks(body: Point[]) {
       .reduce((best, at) => (at[axis] > best[axis] ? at : best))
       .clone();
   const jaw = marker(body, "helper-lower-teeth").y;
-  const bite = (marker(body, "helper-upper-teeth").y + jaw) / 2 - 0.004;
+  const bite = (marker(body, "helper-upper-teeth").y + jaw) / 2;
   const leftEar = furthest("x", eyes.y - 0.01, 0.01);
   return {
     eyes,

@@ -7,9 +7,9 @@ export const EXPRESSIONS = {
   absorbed: { mouthSmile: 0.3, eyeLookDown: 0.45, browInnerUp: 0.15 },
   happy: {
     mouthSmile: 1,
-    mouthUpperUp: 0.35,
+    mouthUpperUp: 0.5,
     mouthLowerDown: 0.25,
-    jawOpen: 0.06,
+    jawOpen: 0.16,
     cheekSquint: 0.5,
     browInnerUp: 0.3,
   },
@@ -23,7 +23,7 @@ export const EXPRESSIONS = {
   },
   sad: { mouthFrown: 1.1, mouthShrugLower: 0.6, browInnerUp: 1.2, browDown: 0.35, eyeBlink: 0.25 },
   angry: { browDown: 1.1, noseSneer: 0.6, eyeWide: 0.4, mouthFrown: 0.7, mouthPress: 0.6 },
-  surprised: { eyeWide: 1, browInnerUp: 1, browOuterUp: 1, jawOpen: 0.45, mouthFunnel: 0.3 },
+  surprised: { eyeWide: 1, browInnerUp: 1, browOuterUp: 1, jawOpen: 0.45 },
   straining: { browDown: 0.9, eyeSquint: 0.7, mouthPress: 0.7, mouthStretch: 0.5 },
   asleep: { eyeBlink: 1, mouthSmile: 0.25 },
 } satisfies Record<string, Expression>;

@@ -76,12 +76,12 @@ function panels(faces: Face[]): Face[][] {
   });
 }
 
-/** An outfit is one mesh. Its trousers are the panels that stay below the waist or reach the knee. */
+/** An outfit is one mesh. Its trousers are the panels that stay below the waist or reach the thigh. */
 function halves({ points, faces }: Polygons) {
   const split = { top: [] as Face[], bottom: [] as Face[] };
   for (const panel of panels(faces)) {
     const heights = panel.map(([{ index }]) => points[index].y);
-    const isLow = Math.max(...heights) < 0.9 || Math.min(...heights) < 0.65;
+    const isLow = Math.max(...heights) < 0.9 || Math.min(...heights) < 0.75;
     split[isLow ? "bottom" : "top"].push(...panel);
   }
   return split;

@@ -4,7 +4,7 @@ import { type Point, point, readPoints, readRows } from "../kit";
 import { frame, OUTWARD, type Side, sided, type Skeleton } from "./skeleton";
 
 const FINGERS = ["index", "middle", "ring", "pinky"];
-const TUCKED_THUMB = ".68,.6,.42 .75,.62,-.1 .5,.25,-.8";
+const TUCKED_THUMB = ".66,.68,.32 .66,.62,-.4 .35,.15,-.92";
 
 /**
  * `curls` bends the three joints of each finger, in degrees; the last finger given stands for the
@@ -43,14 +43,15 @@ export function shapeHand(skeleton: Skeleton, side: Side, grip: Grip): void {
   FINGERS.forEach((finger, order) => {
     curls[Math.min(order, curls.length - 1)].forEach((degrees, joint) => {
       const bone = sided(`${finger}_0${joint + 1}`, side);
+      const axis = joint === 0 ? hinge : heading(bone).cross(palm).normalize();
       const turn = skeleton.bones[bone].quaternion.setFromAxisAngle(
-        hinge,
+        axis,
         MathUtils.degToRad(degrees)
       );
       // The fingers rest splayed.
       if (joint === 0 && grip !== "spread") {
         turn.multiply(
-          new Quaternion().setFromAxisAngle(palm, 0.85 * Math.asin(heading(bone).dot(hinge)))
+          new Quaternion().setFromAxisAngle(palm, 0.72 * Math.asin(heading(bone).dot(hinge)))
         );
       }
     });

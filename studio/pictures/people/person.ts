@@ -74,12 +74,14 @@ export class Person extends Pose {
     const strands = (item: Item, specularIntensity: number, color?: string): Part => {
       const { image } = readItem(item);
       const picture = color ? { print: dyedHair(image, color) } : { image };
-      return finished(this.fit(item), {
-        ...picture,
-        cutOut: true,
-        roughness: 0.55,
-        specularIntensity,
-      });
+      const mesh = this.fit(item);
+      // Hair that bends with the neck lets the scalp through, so only long hair does.
+      const posed =
+        item === "longHair" ? mesh.posed : mesh.points.map((at) => this.skeleton.carry("head", at));
+      return finished(
+        { ...mesh, posed },
+        { ...picture, cutOut: true, roughness: 0.55, specularIntensity }
+      );
     };
     return [
       strands(sex === "male" ? "thickBrows" : "fineBrows", 0),
@@ -97,7 +99,7 @@ export class Person extends Pose {
         roughness: 0.1,
       }),
       finished(this.fit("teeth"), {
-        print: brightened(readItem("teeth").image, 1.4, 0.8),
+        print: brightened(readItem("teeth").image, 1.6, 0.7),
         roughness: 0.3,
       }),
       finished(

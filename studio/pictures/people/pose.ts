@@ -99,12 +99,12 @@ export class Pose {
     return this;
   }
 
-  /** Turns the head most of the way towards a place, as people do. */
+  /** Turns the head part of the way towards a place, and leaves the rest to the eyes. */
   look(at: Spot): this {
     const line = spot(at).sub(this.joint("head"));
     const { x, y, z } = line.normalize().applyQuaternion(this.skeleton.turnOf("spine_03").invert());
     return this.head(
-      MathUtils.radToDeg(Math.asin(-y)) * 0.6,
+      MathUtils.radToDeg(Math.asin(-y)) * 0.3,
       MathUtils.radToDeg(Math.atan2(x, Math.hypot(y, z))) * 0.85
     );
   }

@@ -1,6 +1,6 @@
 import { Box3, Mesh, type Quaternion, Raycaster } from "three";
 
-import { group, type Part, type Point, point, vectors } from "../kit";
+import { group, type Part, type Point, point, pointer, vectors } from "../kit";
 import { Person } from "./person";
 import { rotation, type Spot, spot } from "./skeleton";
 
@@ -67,4 +67,20 @@ export function frontOf(model: Part, place: Spot, lift = 0): Point {
     throw new Error(`Nothing lies at ${spot(place).toArray()}.`);
   }
   return hit.point.add(point(0, 0, lift));
+}
+
+/** A close shot with the arrow on `tip`, coming in from `degrees`. */
+export function pointedOut(
+  figure: Person,
+  tip: Spot,
+  degrees: number,
+  shot: Shot & { radius: number }
+): Part {
+  const { around = 0, above = 3, at = tip, radius } = shot;
+  const camera = spot(at, point(0, 0, radius * DISTANCE).applyQuaternion(rotation(-above, around)));
+  // Sliding the arrow towards the camera keeps it clear of the body without moving it in the picture.
+  const arrow = pointer(radius * 0.42, degrees)
+    .turn(-above, around)
+    .at(spot(tip).lerp(camera, 0.2));
+  return scene({ around, above, at, radius }, figure, arrow);
 }
