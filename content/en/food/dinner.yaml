@@ -98,7 +98,7 @@ rice:
     goesWith: beans or stir-fry
 
 beans:
-  accepted: [baked beans]
+  accepted: [kidney beans]
   syllables: 1
   firstSound: b
   lastSound: z

@@ -90,7 +90,7 @@ peas:
   rhyme: keys
   describe: Tiny, round green vegetables that grow in a pod.
   sentence: They keep rolling off your fork.
-  phrase: Tiny, round, frozen green…
+  phrase: Open the pod and shell the…
   answers:
     category: a vegetable
     color: green
@@ -105,7 +105,7 @@ green-beans:
   rhyme: jeans
   describe: Long, thin pods that you snap and cook whole.
   sentence: They go in a holiday casserole with fried onions.
-  phrase: Snap the ends off the fresh…
+  phrase: The holiday casserole needs French-cut…
   answers:
     category: a vegetable
     shape: long, thin pods

@@ -35,7 +35,7 @@ sweet-potato:
   rhyme: tomato
   describe: A sugary orange root that you bake in its skin.
   sentence: At Thanksgiving, it goes in a casserole under marshmallows.
-  phrase: Thanksgiving pies are pumpkin, pecan and Southern…
+  phrase: Melt marshmallows on a baked…
   answers:
     category: a vegetable
     color: orange inside
