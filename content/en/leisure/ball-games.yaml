@@ -59,9 +59,8 @@ soccer-ball:
     location: on a grass field
 
 baseball-bat:
-  text: bat
-  accepted: [baseball bat]
-  syllables: 1
+  accepted: [bat]
+  syllables: 3
   firstSound: b
   lastSound: t
   rhyme: hat

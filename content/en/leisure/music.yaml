@@ -120,7 +120,7 @@ harp:
   syllables: 1
   firstSound: h
   lastSound: p
-  rhyme: sharp
+  rhyme: tarp
   describe: A tall instrument with many strings that you pluck.
   sentence: It leans on your shoulder while you play.
   phrase: The angel plucked a golden…
