@@ -74,7 +74,7 @@ roof:
   syllables: 1
   firstSound: r
   lastSound: f
-  rhyme: proof
+  rhyme: goof
   describe: The top covering of a house.
   sentence: You hear the rain drumming on it overhead.
   phrase: Prices have gone through the…
