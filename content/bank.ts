@@ -66,7 +66,7 @@ const voiceSchema = z.strictObject({
   speakers: z.record(text, z.number()),
   speed: z.number().positive(),
   espeak: text,
-  carrier: z.strictObject({ phonemes: text, pause: z.int().positive() }),
+  carrier: z.strictObject({ phonemes: text, pause: z.int().positive(), sequel: text }),
   rewrites: z.array(z.tuple([z.string(), z.string()])).default([]),
   respellings: z.record(text, text).default({}),
 });

@@ -57,13 +57,13 @@ j: { shown: yuh, phonemes: jˈʌ }
 
 # Vowels.
 i: { shown: ee, phonemes: ˈi }
-ɪ: { shown: ih, phonemes: ˈɪd, keep: vowel }
-eɪ: { shown: ay, phonemes: ˈA }
+ɪ: { shown: ih, phonemes: ˈɪp, keep: vowel }
+eɪ: { shown: ay, phonemes: ˈAd, keep: vowel }
 ɛ: { shown: eh, phonemes: ˈɛ }
 æ: { shown: aa, phonemes: ˈæ }
 ɑ: { shown: ah, phonemes: ˈɑ }
 ɔ: { shown: aw, phonemes: ˈɔ }
-oʊ: { shown: oh, phonemes: ˈO }
+oʊ: { shown: oh, phonemes: ˈOb, keep: vowel }
 ʊ: { shown: uu, phonemes: ˈʊ }
 u: { shown: oo, phonemes: ˈu }
 ʌ: { shown: uh, phonemes: ˈʌ }

@@ -3,7 +3,7 @@ edition: 1
 speakers: { am_michael: 1 }
 speed: 0.85
 espeak: en-us
-carrier: { phonemes: ðə wˈɜɹd ɪz., pause: 10 }
+carrier: { phonemes: ðə wˈɜɹd ɪz., pause: 10, sequel: pˈAʤ tˈɛn. }
 
 # From espeak's IPA to the symbols that Kokoro's American voices learned.
 rewrites:
@@ -29,6 +29,10 @@ rewrites:
   - ['(?<=\S)(?=ð[əɪ][ …])', " "]
   - ["(?<=^| )(fəɹ|əv)əɹ?(?=n?[ …])", $1 ɐ]
   - [" [ˈˌ]?A…$", " ɐ…"]
+  # A phrase's last word is stressed, or it would be too short to carry the rise.
+  - ["(?<= [^ ˈˌəɐ]*)[əɐ](?=[nv]?…$)", ʌ]
+  - [" ʌn…$", " æn…"]
+  - ["( [^ ˈ]*?)ˌ?([AIOWYiuæɑɔɛɜɪʊʌ][^ ˈ]*…)$", $1ˈ$2]
 
 # Words that espeak gets wrong: a pattern, then a spelling by ear or [[espeak's own phonemes]].
 respellings:

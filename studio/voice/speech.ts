@@ -4,6 +4,7 @@ import { milliseconds, quietest } from "./signal";
 
 /** Sound starts up to this many frames before the model's own timing says that it does. */
 const HEAD_START = 9;
+const LEAD_IN_TAIL = 9;
 const LOWEST_VOICED_HERTZ = 60;
 const RISE_SEMITONES = 2;
 const RISE_STEPS = milliseconds(300) / (FRAME / 2);
@@ -19,14 +20,25 @@ export async function saySentence(speak: Speak, phonemes: string, speed: number)
   return speak({ phonemes: finished, speed, window: spokenFrames });
 }
 
-/** Kokoro lets every ending fall like a period, so the last word's pitch is redrawn to rise. */
-export async function sayLeadIn(speak: Speak, phonemes: string, speed: number) {
+/**
+ * Kokoro lets every ending fall and creak, as before a period. So a lead-in is planned as the first
+ * half of a sentence whose sequel is never voiced, and its last word's pitch is redrawn to rise.
+ */
+export async function sayLeadIn(
+  speak: Speak,
+  phonemes: string,
+  speed: number,
+  carrier: Voice["carrier"]
+) {
+  const pause = phonemes.length - 1;
   return speak({
-    phonemes,
+    phonemes: `${phonemes.slice(0, pause)}, ${carrier.sequel}`,
     speed,
-    window: spokenFrames,
+    retime: (frames) => frames.set([2 * LEAD_IN_TAIL], pause),
+    window: (starts) => [starts[0] - HEAD_START, starts[pause] + LEAD_IN_TAIL],
     retune(pitch, starts) {
-      const voiced = pitch.filter((hertz) => hertz > LOWEST_VOICED_HERTZ).toSorted();
+      const spoken = pitch.subarray(0, 2 * starts[pause]);
+      const voiced = spoken.filter((hertz) => hertz > LOWEST_VOICED_HERTZ).toSorted();
       const median = voiced[Math.floor(voiced.length / 2)];
       const lastWord = 2 * starts[Math.max(0, phonemes.lastIndexOf(" "))];
       for (let step = lastWord; step < pitch.length; step++) {

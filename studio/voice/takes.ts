@@ -17,7 +17,7 @@ export async function perform(speak: Speak, voice: Voice, line: Line, take: numb
   const phonemes = phonemize(line, voice);
   const speed = voice.speed * pace;
   if (line.kind === "leadIn") {
-    return (await sayLeadIn(speak, phonemes, speed)).samples;
+    return (await sayLeadIn(speak, phonemes, speed, voice.carrier)).samples;
   }
   if (line.kind === "sentence" && !carrier) {
     return (await saySentence(speak, phonemes, speed)).samples;
