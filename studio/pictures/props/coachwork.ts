@@ -13,6 +13,7 @@ import {
   puffed,
   readPoints,
   sculpt,
+  type Shape,
   type Surface,
   times,
   tube,
@@ -122,11 +123,18 @@ function slope(distance: (at: Point) => number, at: Point): Point {
   ).normalize();
 }
 
+/** Shades a shape by the true surface, since gloss shows up every facet. */
+function polished(shape: Shape, distance: (at: Point) => number): Shape {
+  const normals = shape.getAttribute("normal");
+  vectors(shape).forEach((at, index) => normals.setXYZ(index, ...slope(distance, at).toArray()));
+  return shape;
+}
+
 /** Where a drawing's point starts from, and the way that it travels to land on the body. */
 const THROWS = {
   side: ({ x, y }: Point) => [point(x, y, 3), point(0, 0, -1)],
-  front: ({ x, y }: Point) => [point(9, y, x), point(-1)],
-  top: ({ x, y }: Point) => [point(x, 5, y), point(0, -1)],
+  front: ({ x, y }: Point) => [point(9, y, -x), point(-1)],
+  top: ({ x, y }: Point) => [point(x, 5, -y), point(0, -1)],
 };
 type Side = keyof typeof THROWS;
 
@@ -160,10 +168,7 @@ export function coachwork(plan: Coachwork) {
       const bounds = new Box3()
         .setFromPoints(readPoints(plan.profile))
         .expandByVector(point(0.1, 0.1, halfWidth + 0.1));
-      const shape = sculpt(distance, [bounds.min, bounds.max], 54);
-      vectors(shape).forEach((at, index) =>
-        shape.getAttribute("normal").setXYZ(index, ...slope(distance, at).toArray())
-      );
+      const shape = polished(sculpt(distance, [bounds.min, bounds.max], 54), distance);
       const wells = axles.map((axle) => {
         const lip = times(15, (_, share) =>
           land(
@@ -187,8 +192,11 @@ export function coachwork(plan: Coachwork) {
       group(
         outlines.split(";").map((outline) =>
           part(
-            warp(puffed(outline, 0.004, 6, outlines.includes(";") ? 20 : 44), (at) =>
-              land(side, at, layer * 0.006 + at.z)
+            polished(
+              warp(puffed(outline, 0.004, 6, outlines.includes(";") ? 20 : 44), (at) =>
+                land(side, at, layer * 0.006 + at.z)
+              ),
+              skin
             ),
             surface
           )

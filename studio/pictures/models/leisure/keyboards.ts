@@ -82,8 +82,8 @@ export function piano(): Part {
     keys(35, 2.76, 0.5).at(0, 1.41, 0.28),
     boxes("-.6,0,0 .6,.5,.03", ebony).turn(-15).at(0, 1.8, -0.15),
     row(3, part(ball(0.045, 0.02, 0.16), gold), 0.17).at(-0.17, 0.19, 0.16),
-    readPoints("-1.3,0,0 1.3,0,0 -.55,0,-2.6").map((place) => leg.clone().at(place))
-  ).seen({ around: 44, above: 18 });
+    readPoints("-1.3,0,0 1.3,0,0 -.05,0,-2.45").map((place) => leg.clone().at(place))
+  ).seen({ around: 48, above: 13 });
 }
 
 export function accordion(): Part {
