@@ -138,7 +138,7 @@ mirror:
   phrase: Drivers should check the rearview…
   answers:
     function: seeing yourself
-    location: on the wall
+    location: in the bedroom
     material: glass
     appearance: smooth and shiny
 
