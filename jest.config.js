@@ -21,7 +21,6 @@ module.exports = {
       ...shared,
       displayName: "rules",
       testMatch: ["**/__tests__/*.test.ts", "<rootDir>/test/bank/*.test.ts", "!**/device/phone/**"],
-      transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
     },
     ...["ios", "android"].map((platform) => ({
       ...shared,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
 import { Choice } from "../components/form";
-import { Grid } from "../components/layout";
+
 import { EmptyState, ListScreen } from "../components/screen";
 import { ListTile, useWordSearch } from "../components/words";
 import { goBack } from "../hooks/navigation";
@@ -26,7 +26,7 @@ function WordList({ clientId }: { clientId: ClientId }) {
   const name = useClientName(clientId);
   const audience = useAppSelector((state) => selectAudience(state, clientId));
   const { wordList } = audience;
-  const { found, searchField, categoryPicker } = useWordSearch(NOUN_CATEGORIES);
+  const { found, renderSearch } = useWordSearch(NOUN_CATEGORIES);
   // The list as it was when asked for, so that a picture does not vanish from under the finger.
   const [chosen, setChosen] = useState<string[]>();
   const words = found.filter(
@@ -39,21 +39,15 @@ function WordList({ clientId }: { clientId: ClientId }) {
       subtitle={name}
       status={t("wordList.chosen", { count: wordList.length })}
       action={{ icon: "check", label: t("common.done"), onTap: goBack }}
-      header={
-        <>
-          {searchField}
-          <Grid columns={2} gap={6}>
-            {categoryPicker}
-            <Choice
-              role="checkbox"
-              icon="list"
-              label={t("wordList.onlyChosen")}
-              checked={Boolean(chosen)}
-              onTap={() => setChosen(chosen ? undefined : wordList)}
-            />
-          </Grid>
-        </>
-      }
+      header={renderSearch(
+        <Choice
+          role="checkbox"
+          icon="list"
+          label={t("wordList.onlyChosen")}
+          checked={Boolean(chosen)}
+          onTap={() => setChosen(chosen ? undefined : wordList)}
+        />
+      )}
       empty={<EmptyState icon="search" title={t("words.noMatch")} body={t("words.noMatchHint")} />}
       items={words}
       itemHeight={140}

@@ -24,7 +24,11 @@ export function layoutFor(width: number, height: number) {
 }
 
 export function createTheme(scheme: Scheme, hue: Hue, layout: ReturnType<typeof layoutFor>) {
-  return { scheme, layout, colors: { ...COLORS[scheme], ...HUES[hue][scheme] } };
+  return {
+    scheme,
+    layout,
+    colors: { ...COLORS[scheme], ...HUES[hue][scheme], deep: HUES[hue].gradient[0] },
+  };
 }
 
 export type Theme = ReturnType<typeof createTheme>;

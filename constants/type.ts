@@ -21,6 +21,7 @@ const face = (family: keyof typeof FONTS, size: number, lineHeight: number, most
 export const TYPE = {
   brand: face("SayableTitle", 34, 42, 1),
   title: face("SayableTitle", 26, 32, 1.2),
+  smallTitle: face("SayableTitle", 23, 28, 1.1),
   figure: face("SayableStrong", 34, 40, 1.1),
   headline: face("SayableStrong", 22, 27, 1.5),
   strong: face("SayableStrong", 18, 23, 1.8),

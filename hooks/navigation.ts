@@ -1,6 +1,7 @@
 import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 import type { ClientId } from "../therapy/client";
 
@@ -35,6 +36,24 @@ export const reportHref = (
 export function useLeaveGuard(isGuarded: boolean) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<Parameters<typeof navigation.dispatch>[0]>();
-  usePreventRemove(isGuarded, ({ data }) => setHeld(data.action));
+  usePreventRemove(isGuarded, ({ data }) => {
+    setHeld(data.action);
+    // A browser's Back has already moved its history, and a second would leave the site.
+    if (Platform.OS === "web" && data.action.type === "RESET") {
+      history.forward();
+    }
+  });
   return held && { stay: () => setHeld(undefined), leave: () => navigation.dispatch(held) };
+}
+
+const holdUnload = (event: Event): void => event.preventDefault();
+
+/** Has a browser ask before it reloads or closes the page. */
+export function useUnloadGuard(): void {
+  useEffect(() => {
+    if (Platform.OS === "web") {
+      addEventListener("beforeunload", holdUnload);
+      return () => removeEventListener("beforeunload", holdUnload);
+    }
+  }, []);
 }

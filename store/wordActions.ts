@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit";
+import { difference, isEqual } from "es-toolkit";
 
 import { PHOTO_FOLDER, photoPath } from "../device/devices";
 import type { CustomWord } from "../therapy/word";
@@ -7,7 +7,15 @@ import { newId } from "./ids";
 import { picturesMissed } from "./runtime";
 import { selectBuiltInsById, selectPhotosInUse } from "./selectors";
 import type { Thunk } from "./state";
-import { customWordSaved, wordCustomized, wordRestored } from "./words";
+import { customWordSaved, draftClosed, draftKept, wordCustomized, wordRestored } from "./words";
+
+/** There is a draft for as long as the form differs from what is saved. */
+export const changeDraft =
+  (id: string, saved: WordForm, change: Partial<WordForm>): Thunk =>
+  (dispatch, getState) => {
+    const form = { ...saved, ...getState().drafts[id], ...change };
+    dispatch(isEqual(form, saved) ? draftClosed(id) : draftKept({ id, form }));
+  };
 
 /** Saves the editor's form: as an overlay on a built-in word, or as a word of the user's own. */
 export const saveWord =

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { DeleteDialog } from "../../components/dialog";
 import { Picker } from "../../components/form";
-import { Grid } from "../../components/layout";
+
 import { EmptyState, ListScreen } from "../../components/screen";
 import { SwitchAll, useWordSearch, WordPreview, WordRow } from "../../components/words";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
@@ -25,7 +25,7 @@ const SHOWS = [
 export default function WordManager() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { found, searchField, categoryPicker } = useWordSearch(CATEGORIES);
+  const { found, renderSearch } = useWordSearch(CATEGORIES);
   const [show, setShow] = useState<(typeof SHOWS)[number]["value"]>("all");
   const [previewed, setPreviewed] = useState<Word>();
   const [doomed, setDoomed] = useState<Word>();
@@ -54,9 +54,7 @@ export default function WordManager() {
         }}
         header={
           <>
-            {searchField}
-            <Grid columns={2} gap={6}>
-              {categoryPicker}
+            {renderSearch(
               <Picker
                 label={t("words.show")}
                 options={SHOWS.map((option) => ({
@@ -66,7 +64,7 @@ export default function WordManager() {
                 value={show}
                 onChange={setShow}
               />
-            </Grid>
+            )}
             <SwitchAll words={words} />
           </>
         }

@@ -29,21 +29,38 @@ interface Props extends TapProps {
   stacked?: boolean;
   /** Its share of a row's width. */
   grow?: number;
+  /** The most important button on its screen. */
+  hero?: boolean;
 }
 
-export function Button({ icon, shown, look = "plain", stacked = false, grow = 0, ...tap }: Props) {
+export function Button({
+  icon,
+  shown,
+  look = "plain",
+  stacked = false,
+  grow = 0,
+  hero = false,
+  ...tap
+}: Props) {
   const { layout } = useTheme();
   const { ink } = LOOKS[look];
-  const isLarge = stacked && grow > 0 && layout.isTablet;
+  const isMain = stacked && grow > 0 && !layout.isTight;
+  const isLarge = isMain && layout.isTablet;
+  const variant = stacked && !isLarge ? "label" : hero ? "headline" : "largeLabel";
   return (
-    <Pill $look={look} $stacked={stacked} $grow={grow} $height={isLarge ? 96 : TARGET} {...tap}>
-      <Icon name={icon} tone={ink} size={isLarge ? 34 : 26} />
-      <Text
-        variant={stacked && !isLarge ? "label" : "largeLabel"}
+    <Pill
+      $look={look}
+      $stacked={stacked}
+      $grow={grow}
+      $height={isLarge ? 96 : isMain ? 74 : TARGET}
+      {...tap}
+    >
+      <Icon
+        name={icon}
         tone={ink}
-        centered
-        numberOfLines={2}
-      >
+        size={isLarge || variant === "headline" ? 36 : layout.isTight ? 24 : 26}
+      />
+      <Text variant={variant} tone={ink} centered numberOfLines={2}>
         {shown ?? tap.label}
       </Text>
     </Pill>

@@ -17,7 +17,7 @@ export const promptPages = (prompts: PromptId[]): PromptId[][] =>
  * place in the lower half, with the first sound on the left and the last on the right.
  */
 export function ringLayout({ width, height }: Size, gap: number, page: PromptId[]) {
-  const tileWidth = clamp(Math.min(width * 0.2, height * 0.22), TARGET + 4, 124);
+  const tileWidth = clamp(Math.min(width * 0.18, height * 0.22), TARGET + 4, 124);
   const picture = Math.min(
     width - 2 * (tileWidth + gap),
     height - 2 * (clamp(height * 0.16, TARGET, 104) + gap)
@@ -25,7 +25,7 @@ export function ringLayout({ width, height }: Size, gap: number, page: PromptId[
   const tileHeight = clamp(
     Math.min((height - picture) / 2 - gap, (picture - gap) / 2),
     TARGET,
-    tileWidth + 4
+    tileWidth + 6
   );
 
   const box = (x: number, y: number) => ({

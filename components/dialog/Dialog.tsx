@@ -1,3 +1,4 @@
+import { inRange } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, Modal, ScrollView } from "react-native";
@@ -47,7 +48,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onClose, children }:
   const isSwapped = Boolean(
     finger &&
     card &&
-    finger.x > card.x + card.width / 2 &&
+    inRange(finger.x, card.x + card.width / 2, card.x + card.width + PADDING) &&
     Math.abs(finger.y - (card.y + card.height - PADDING - TARGET / 2)) < TARGET
   );
   return (

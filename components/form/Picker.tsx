@@ -74,7 +74,7 @@ function OpenDropdown<Value extends string | number>({
         keyboardAvoiding={false}
         backgroundColor={colors.scrim}
         flatListProps={{ numColumns: columns, initialNumToRender: options.length }}
-        itemContainerStyle={{ width: `${100 / columns}%`, padding: 3 }}
+        itemContainerStyle={{ width: (width - 12) / columns, padding: 3 }}
         containerStyle={{
           position: "absolute",
           left: (layout.width - width) / 2,

@@ -56,19 +56,17 @@ export function CheckRow({
   flush,
   ...tap
 }: RowText & TapProps & { flush?: boolean }) {
-  const { colors, scheme } = useTheme();
-  // The tick is always white, so it needs a dark box in either scheme.
-  const color = tap.checked && scheme === "light" ? colors.accent : colors.outline;
+  const { colors } = useTheme();
   return (
     <TapRow role="checkbox" style={flush && FLUSH} {...tap}>
       <RowLabel icon={icon} label={tap.label} detail={detail} tone={tone} />
-      <Decoration aria-hidden {...INERT}>
+      <Box $isChecked={tap.checked} aria-hidden {...INERT}>
         <Checkbox
           value={tap.checked}
-          color={color}
-          style={{ width: 28, height: 28, borderRadius: 8 }}
+          color={colors.deep}
+          style={{ width: 26, height: 26, opacity: tap.checked ? 1 : 0 }}
         />
-      </Decoration>
+      </Box>
     </TapRow>
   );
 }
@@ -152,6 +150,10 @@ export const PlainRow = styled.View`
   ${row}
 `;
 
-const Decoration = styled.View`
+const Box = styled.View<{ $isChecked?: boolean }>`
+  overflow: hidden;
+  border: 2px solid
+    ${({ theme, $isChecked }) => ($isChecked ? theme.colors.accent : theme.colors.outline)};
+  border-radius: 8px;
   pointer-events: none;
 `;

@@ -43,7 +43,13 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
         onTap: () => router.push(`/session/${paused}`),
       } as const),
     hasList &&
-      ({ look: "primary", icon: "play", label: t("home.startList"), onTap: startList } as const),
+      ({
+        look: "primary",
+        hero: true,
+        icon: "play",
+        label: t("home.startList"),
+        onTap: startList,
+      } as const),
   ]);
 
   return (

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
-import { useLeaveGuard } from "../../hooks/navigation";
+import { useLeaveGuard, useUnloadGuard } from "../../hooks/navigation";
 import { useItemState } from "../../hooks/useItemState";
 import { useCurrentItem } from "../../hooks/useSession";
 import { useAppDispatch } from "../../hooks/useStore";
@@ -35,6 +35,7 @@ export function NamingTest({ session }: { session: Session }) {
   const [isPeeking, setPeeking] = useItemState<boolean>(position);
   const [dialog, setDialog] = useState<"leave" | "note">();
   const leaving = useLeaveGuard(true);
+  useUnloadGuard();
   // After the last mark the test waits, so that this mark too can be undone.
   const isDone = isFullyMarked(session);
   const end = (): void => dispatch(endActiveSession("complete"));

@@ -60,7 +60,7 @@ export function Picture({ word, size, cover }: Props) {
       {source && !isMissing ? (
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={name}
           loading="eager"
           draggable={false}

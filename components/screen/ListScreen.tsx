@@ -47,6 +47,7 @@ export function ListScreen<Item extends { id: string | null }>({
     <Screen paging={paging} {...screen}>
       <LegendList
         ref={list}
+        tabIndex={0}
         data={items}
         extraData={renderItem}
         keyExtractor={({ id }) => String(id)}

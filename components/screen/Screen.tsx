@@ -40,14 +40,15 @@ export function Screen({
   children,
 }: ScreenProps & { paging?: Paging; children: ReactNode }) {
   const { t } = useTranslation();
-  const { isShort } = useTheme().layout;
+  const { isShort, isTight } = useTheme().layout;
   const margin = useMargin();
   const isPaged = paging && (paging.canGoUp || paging.canGoDown);
+  const pagerShape = { stacked: isShort || Boolean(action), grow: action ? 0 : 1 };
   const controls = (isPaged || action) && (
     <>
       {isPaged && (
         <Button
-          stacked
+          {...pagerShape}
           icon="pageUp"
           shown={t("common.up")}
           label={t("common.pageUp")}
@@ -57,7 +58,7 @@ export function Screen({
       )}
       {isPaged && (
         <Button
-          stacked
+          {...pagerShape}
           icon="pageDown"
           shown={t("common.down")}
           label={t("common.pageDown")}
@@ -81,7 +82,12 @@ export function Screen({
           <Header $margin={margin}>
             <Button stacked look="quiet" icon="back" label={t("common.back")} onTap={onBack} />
             <Fill>
-              <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+              <Text
+                variant={isTight ? "smallTitle" : "title"}
+                role="heading"
+                aria-level={1}
+                numberOfLines={2}
+              >
                 {title}
               </Text>
               {subtitle ? (

@@ -60,7 +60,7 @@ export function TherapyFrame({
           <Fill>{stage}</Fill>
           {isLadder && tools && <Ladder>{tools(true)}</Ladder>}
         </HandedFill>
-        <CaptionSpace $height={captionHeight + (isTablet ? 90 : isTight ? 0 : 36)}>
+        <CaptionSpace $height={captionHeight * (isTablet ? 2 : isTight ? 1 : tools ? 1.3 : 1.6)}>
           {caption}
         </CaptionSpace>
         {actionCard}
@@ -95,5 +95,8 @@ const Side = styled.View`
 `;
 
 const CaptionSpace = styled.View<{ $height: number }>`
+  align-self: center;
+  width: 100%;
+  max-width: 660px;
   height: ${({ $height }) => $height}px;
 `;

@@ -67,7 +67,7 @@ export function Tap({
     delayPressIn: 0,
     // A browser sends no click after a slow or drifting touch, so the lift itself counts.
     onPressOut(event: GestureResponderEvent) {
-      if (event.type === "touchend") {
+      if ("type" in event.nativeEvent && event.nativeEvent.type === "touchend") {
         release(event);
         if (event.cancelable) {
           event.preventDefault();

@@ -69,6 +69,7 @@ const Key = styled(Tap)<{ $state: TileState; $round: boolean; $height: number }>
   justify-content: center;
   gap: ${({ theme }) => (theme.layout.isTight ? 0 : 2)}px;
   min-height: ${({ $height }) => $height}px;
+  padding: 0 ${({ theme }) => (theme.layout.isTablet ? 10 : 0)}px;
   border: 1px solid ${({ theme, $state }) => theme.colors[LOOKS[$state].edge]};
   border-bottom-width: ${({ $state }) => ($state === "used" ? 1 : 4)}px;
   border-radius: ${({ $round }) => ($round ? 999 : 14)}px;

@@ -61,7 +61,7 @@ export function Cropper({ photo, onUse, onClose }: Props) {
                 <Window style={{ width: side, height: side }}>
                   <Image
                     source={photo.uri}
-                    alt={t("picture.label")}
+                    accessibilityLabel={t("picture.label")}
                     contentFit="fill"
                     style={{
                       position: "absolute",

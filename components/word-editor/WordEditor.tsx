@@ -1,12 +1,11 @@
-import { isEqual } from "es-toolkit";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { goBack, useLeaveGuard } from "../../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectBuiltInsById } from "../../store/selectors";
-import { saveWord } from "../../store/wordActions";
-import { draftClosed, draftKept, NEW_WORD, wordRestored } from "../../store/words";
+import { changeDraft, saveWord } from "../../store/wordActions";
+import { draftClosed, NEW_WORD, wordRestored } from "../../store/words";
 import type { Word } from "../../therapy/word";
 import { blankForm, toForm, type WordForm, wordFormSchema } from "../../therapy/wordForm";
 import { Dialog } from "../dialog";
@@ -45,10 +44,7 @@ export function WordEditor({ word }: { word?: Word }) {
   const issues = checked.error?.issues.filter(({ path }) => flagged.includes(path.join("."))) ?? [];
   const editing: Editing = {
     form,
-    onChange(change) {
-      const changed = { ...form, ...change };
-      dispatch(isEqual(changed, saved) ? draftClosed(id) : draftKept({ id, form: changed }));
-    },
+    onChange: (change) => dispatch(changeDraft(id, saved, change)),
     problemOf: (field, limit) =>
       problemText(
         t,

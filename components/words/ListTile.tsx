@@ -24,9 +24,11 @@ export function ListTile({ word, clientId }: { word: Word; clientId: ClientId })
       onTap={() => dispatch(wordListToggled({ clientId, ids: [word.id] }))}
     >
       <Picture word={word} />
-      <Text variant="detail" centered numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {word.text}
-      </Text>
+      <Name>
+        <Text variant="label" centered>
+          {word.text}
+        </Text>
+      </Name>
       {isListed && (
         <Mark>
           <Icon name="check" tone="card" size={22} />
@@ -42,6 +44,11 @@ const Frame = styled(Tap)`
   border: 3px solid ${({ theme, checked }) => (checked ? theme.colors.accent : theme.colors.card)};
   border-radius: ${RADIUS}px;
   background-color: ${({ theme, checked }) => (checked ? theme.colors.wash : theme.colors.card)};
+`;
+
+const Name = styled.View`
+  justify-content: center;
+  min-height: 32px;
 `;
 
 const Mark = styled.View`

@@ -93,7 +93,7 @@ export function WordRow({ word, onPreview, onDelete }: Props) {
 }
 
 const Entry = styled.View`
-  padding: 6px 0 6px 6px;
+  padding: 6px 2px 6px 6px;
   border-radius: ${RADIUS}px;
   background-color: ${({ theme }) => theme.colors.card};
 `;

@@ -23,9 +23,13 @@ function deleteCopy(uri: string): void {
   }
 }
 
-async function saveJpeg(edit: ImageManipulatorContext): Promise<Photo> {
+// Android turns the clear parts of a picture black in a JPEG, and cannot fill them first.
+const formatFor = (uri: string): SaveFormat =>
+  Platform.OS === "android" && /\.png$/i.test(uri) ? SaveFormat.PNG : SaveFormat.JPEG;
+
+async function save(edit: ImageManipulatorContext, format: SaveFormat): Promise<Photo> {
   const image = await edit.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return image.saveAsync({ format, compress: JPEG_QUALITY });
 }
 
 async function workingCopy({ assets }: ImagePickerResult): Promise<Photo | "cancelled"> {
@@ -38,7 +42,7 @@ async function workingCopy({ assets }: ImagePickerResult): Promise<Photo | "canc
       { uri },
       { maxWidth: WORKING_SIDE, maxHeight: WORKING_SIDE }
     );
-    return await saveJpeg(ImageManipulator.manipulate(image));
+    return await save(ImageManipulator.manipulate(image), formatFor(uri));
   } finally {
     deleteCopy(uri);
   }
@@ -57,10 +61,11 @@ export const phonePhotos: Photos = {
     return result && "assets" in result ? workingCopy(result) : "cancelled";
   },
   async crop(photo, crop) {
-    const { uri } = await saveJpeg(
+    const { uri } = await save(
       ImageManipulator.manipulate(photo.uri)
         .crop({ originX: crop.x, originY: crop.y, width: crop.side, height: crop.side })
-        .resize({ width: savedSide(crop) })
+        .resize({ width: savedSide(crop) }),
+      formatFor(photo.uri)
     );
     const bytes = await new File(uri).bytes();
     deleteCopy(uri);

@@ -1,4 +1,4 @@
-import { union } from "es-toolkit";
+import { noop, union } from "es-toolkit";
 import type { z } from "zod";
 
 import type { Devices } from "../../device/devices";
@@ -109,8 +109,17 @@ export function createRecordStorage(
   queue: WriteQueue,
   { slices, lone }: Awaited<ReturnType<typeof readRecords>>
 ) {
-  const save = (value: unknown, key: string): void =>
-    void queue.add(key, () => writeRecord(stores, key, value));
+  const latest = new Map<string, unknown>();
+
+  function save(value: unknown, key: string): void {
+    latest.set(key, value);
+    if (value !== undefined) {
+      // A head start, since the queue may be busy with files. The queued write reports any failure.
+      stores.storage.setItem(key, encode(value)).catch(noop);
+    }
+    void queue.add(key, () => writeRecord(stores, key, latest.get(key)));
+  }
+
   lone.forEach(save);
   let saved = slices;
 
