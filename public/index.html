@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -25,7 +27,7 @@
         background: light-dark(#efeae0, #1a1713);
       }
       * {
-        touch-action: manipulation;
+        touch-action: pan-y;
       }
       :focus-visible {
         outline: 3px solid CanvasText;

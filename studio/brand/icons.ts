@@ -19,14 +19,17 @@ const mark = (color: string, scale: number): string => `
 
 const ground = `<linearGradient id="teal" x2="1" y2="1"><stop stop-color="${gradient[0]}"/><stop offset="1" stop-color="${gradient[1]}"/></linearGradient><rect width="1024" height="1024" fill="url(#teal)"/>`;
 
+const icon = ground + mark(COLORS.light.card, 1);
+
 const IMAGES = {
-  icon: ground + mark(COLORS.light.card, 1),
-  "adaptive-icon": mark(COLORS.light.card, 0.66),
-  splash: mark(light.accent, 0.9),
-  "splash-dark": mark(dark.accent, 0.9),
+  "assets/images/icon": icon,
+  "public/icon": icon,
+  "assets/images/adaptive-icon": mark(COLORS.light.card, 0.66),
+  "assets/images/splash": mark(light.accent, 0.9),
+  "assets/images/splash-dark": mark(dark.accent, 0.9),
 };
 
 for (const [name, body] of Object.entries(IMAGES)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${body}</svg>`;
-  await sharp(Buffer.from(svg)).toFile(join(import.meta.dirname, `../../assets/images/${name}.png`));
+  await sharp(Buffer.from(svg)).toFile(join(import.meta.dirname, `../../${name}.png`));
 }
