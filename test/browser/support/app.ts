@@ -1,0 +1,127 @@
+import { readFileSync } from "node:fs";
+
+import { test as base, expect } from "@playwright/test";
+import { escapeRegExp } from "es-toolkit";
+
+import { TAP_GAP } from "../../../therapy/tapGate";
+import { DEMO_PORT } from "./chromium";
+
+export const pack = JSON.parse(readFileSync("assets/content/en.json", "utf8"));
+export const wordOf = (id) => pack.words.find((word) => word.id === id);
+
+/** Notes each clip that really starts, and whether it plays to its end. */
+function listenIn() {
+  window.heard = [];
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = async function () {
+    const clip = { src: this.src, rate: this.playbackRate, ended: false };
+    await play.call(this);
+    window.heard.push(Object.assign(clip, { startedAt: performance.now() }));
+    this.addEventListener(
+      "ended",
+      () => Object.assign(clip, { ended: this.src === clip.src, endedAt: performance.now() }),
+      { once: true }
+    );
+  };
+}
+
+/** Uses the app as a person does: by the names of its controls, and no faster than the tap gate. */
+function drive(page) {
+  let lastTap = 0;
+  const control = (name) => {
+    // A tile's name ends with its state.
+    const options = {
+      name:
+        name instanceof RegExp
+          ? name
+          : new RegExp(`^${escapeRegExp(name)}(, (suggested next|playing|current|used))?$`),
+    };
+    return page
+      .getByRole("button", options)
+      .or(page.getByRole("radio", options))
+      .or(page.getByRole("checkbox", options))
+      .last();
+  };
+  const rest = () => page.waitForTimeout(Math.max(0, lastTap + TAP_GAP + 10 - Date.now()));
+
+  const app = {
+    control,
+    rest,
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
+    part: (id) => page.getByTestId(id).filter({ visible: true }),
+    field: (name) => page.getByRole("textbox", { name, exact: true }),
+    async tap(...targets) {
+      for (const target of targets) {
+        await rest();
+        await (target.click ? target : control(target)).click();
+        lastTap = Date.now();
+      }
+    },
+    async open(path = "/") {
+      await page.goto(path);
+      await page.getByRole("heading").first().waitFor();
+    },
+    async openDemo(...standIns) {
+      await page.goto(`http://127.0.0.1:${DEMO_PORT}/`);
+      for (const name of ["Sample caseload", ...standIns]) {
+        await page.getByRole("switch", { name }).click();
+      }
+      await page.getByRole("button", { name: "Open Sayable" }).click();
+    },
+    /** The built-in word whose picture is showing. */
+    async pictured() {
+      const source = await app.part("picture").locator("img").getAttribute("src");
+      return wordOf(/img\/(\w+)\./.exec(source)[1]);
+    },
+    /** Checks that the last clip is this one, byte for byte, and that it played to its end. */
+    async expectHeard(key) {
+      const [name, offset, length] = pack.clips[key];
+      const wanted = readFileSync(`assets/content/audio/${name}.clips`).toString(
+        "base64",
+        offset,
+        offset + length
+      );
+      const lastClip = async () => {
+        const clip = window.heard.at(-1);
+        return (
+          clip?.ended &&
+          btoa(String.fromCharCode(...new Uint8Array(await (await fetch(clip.src)).arrayBuffer())))
+        );
+      };
+      await expect
+        .poll(async () => (await page.evaluate(lastClip)) === wanted, { intervals: [200] })
+        .toBe(true);
+    },
+    heard: () => page.evaluate(() => window.heard),
+    async addClient(name) {
+      await app.tap("Add client");
+      await app.field("Name").fill(name);
+      await app.tap("Save");
+    },
+    async pickFile(file, source = "Gallery") {
+      const choosing = page.waitForEvent("filechooser");
+      await app.tap(source);
+      await (await choosing).setFiles(file);
+    },
+  };
+  return app;
+}
+
+/** Every test also checks that nothing throws, and that nothing is asked of another origin. */
+export const test = base.extend({
+  async app({ page }, provide) {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.message));
+    page.on(
+      "request",
+      (request) =>
+        /^(http:\/\/127\.0\.0\.1:|blob:|data:|mailto:)/.test(request.url()) ||
+        faults.push(request.url())
+    );
+    await page.addInitScript(listenIn);
+    await provide(drive(page));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,19 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+export const APP_PORT = 4871;
+export const DEMO_PORT = 4872;
+
+const onPath = process.env.PATH.split(path.delimiter)
+  .flatMap((folder) =>
+    ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name))
+  )
+  .find(existsSync);
+
+// Playwright's own download of Chromium cannot play AAC, so the system's is used.
+const executablePath = process.env.CHROMIUM_PATH ?? onPath;
+if (!executablePath) {
+  throw new Error("Install Chromium, or set CHROMIUM_PATH to it or to Chrome.");
+}
+
+export const launchOptions = { executablePath };
