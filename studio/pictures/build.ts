@@ -10,6 +10,7 @@ import sharp from "sharp";
 import { openCamera } from "./camera";
 import { exportModel } from "./exportModel";
 import { PICTURES } from "./paths";
+import { writePhotoCredits } from "./photoCredits";
 import { findSubjects, forEachSubject, type Subject } from "./subjects";
 
 const QUALITY = { pixels: 768, samples: 8 };
@@ -50,3 +51,4 @@ await forEachSubject(subjects, async (subject, progress) => {
   console.log(`${progress} ${subject.id}`);
 });
 await camera.close();
+writePhotoCredits();
