@@ -50,7 +50,7 @@ razor:
   rhyme: laser
   describe: A blade on a handle, for taking off whiskers.
   sentence: It can nick your chin in the morning.
-  phrase: His mind is as sharp as a…
+  phrase: He shaves with a…
   answers:
     function: taking off whiskers
     feel: sharp

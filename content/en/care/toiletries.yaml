@@ -150,7 +150,7 @@ cotton-swab:
   firstSound: k
   lastSound: b
   rhyme: job
-  describe: A little stick with a soft tip at each end.
+  describe: A little stick with fluffy tips, for dabbing on ointment.
   sentence: You dab ointment on a small cut with it.
   phrase: Clean around your ear with a…
   answers:

@@ -150,7 +150,7 @@ target:
   firstSound: t
   lastSound: t
   nearRhyme: market
-  describe: A board with colored rings that you aim at.
+  describe: The colored rings that an archer aims at.
   sentence: An archer scores most by hitting its center.
   phrase: Your aim was right on…
   answers:

@@ -61,7 +61,7 @@ globe:
   rhyme: robe
   describe: A map of the world on a ball.
   sentence: Children spin it in geography class.
-  phrase: They traveled all around the…
+  phrase: To pick a country, spin the…
   answers:
     function: finding countries
     shape: round

@@ -66,7 +66,7 @@ gas-pump:
   rhyme: jump
   describe: A machine with a hose that fills your car's tank.
   sentence: You swipe your card and lift its nozzle.
-  phrase: Fill the tank at the…
+  phrase: Hang the fuel nozzle back on the…
   answers:
     function: filling your tank
     parts: a hose and a nozzle
