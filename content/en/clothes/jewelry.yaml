@@ -14,14 +14,13 @@ ring:
     shape: round
 
 necklace:
-  accepted: [pearls]
   syllables: 2
   firstSound: n
   lastSound: s
   rhyme: reckless
   describe: Jewelry that hangs around your throat.
   sentence: She lifts her hair so you can fasten its clasp.
-  phrase: The pendant hangs from her gold…
+  phrase: Around her throat hung a pearl…
   answers:
     category: jewelry
     wear: around your throat

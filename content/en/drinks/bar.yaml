@@ -35,7 +35,7 @@ champagne:
   rhyme: rain
   describe: A bubbly French wine for celebrations.
   sentence: Guests raise a glass of it at a wedding.
-  phrase: On New Year's Eve, pop the…
+  phrase: Toast the New Year with French…
   answers:
     category: an alcoholic drink
     appearance: pale gold with bubbles
