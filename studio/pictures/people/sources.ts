@@ -155,7 +155,7 @@ function readFaces({ faces: stream, uvs: [uvs] }: ItemFile): Face[] {
 
 /** A garment, a hairstyle or a part of the face. Each point is tied to three of the body's. */
 export const readItem = remembered((item: Item) => {
-  const folder = join(MAKEHUMAN, "proxies", WARDROBE[item].folder);
+  const folder = join(MAKEHUMAN, "proxies", WARDROBE[item]);
   const file = readJson<ItemFile>(join(folder, `${basename(folder)}.json`));
   const [{ mapDiffuse, mapNormal, mapAO }] = file.materials;
   return {

@@ -47,3 +47,15 @@ export const buttons = (model: Part, aside: number, surface: Surface, radius = 0
       frontOf(model, point(aside, 1.36 - index * 0.075), 0.002)
     )
   );
+
+const WAIST = 1.12;
+
+/** A full skirt, from its "radius,height" outline up to the waist. */
+export const pleatedSkirt = (outline: string, color: string): Part =>
+  part(lathe(outline, 120), {
+    color,
+    roughness: 0.5,
+    bump: ({ x, y, z }) => Math.sin(Math.atan2(x, z) * 17) * 0.02 * (WAIST - y),
+  })
+    .size(1, 1, 0.9)
+    .at(0, 0, 0.03);

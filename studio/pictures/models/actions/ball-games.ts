@@ -15,7 +15,7 @@ import { person, scene } from "../../people";
 import { boxes, rods } from "../../props/assembly";
 import { stroke, trail } from "../../props/marks";
 import { lawn } from "../../props/staging";
-import { baseball, basketball, soccerBall } from "../leisure/balls";
+import { baseball, soccerBall } from "../leisure/balls";
 import { bowlingPins } from "../leisure/contests";
 
 function throwing(): Part {
@@ -121,7 +121,7 @@ export function bowl(): Part {
     bowlingPins().fit(0.46).turn(0, 180).at(place)
   );
   return scene(
-    { around: -140, above: 16, at: "-.1,.5,.6", radius: 1.05 },
+    { around: -140, above: 16, at: "-.2,.5,.62", radius: 1.25 },
     man,
     boxes("-.8,-.04,-3 .3,0,2.6", wood("#dcb578", "z", 30)),
     boxes("-1,-.06,-3 .5,-.02,2.6; -1,-.06,2.6 .5,.6,2.65", matte("#3a3f4c")),

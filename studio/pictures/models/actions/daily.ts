@@ -71,16 +71,16 @@ export function shave(): Part {
 export function comb(): Part {
   const woman = person("ann", { hair: "longHair", hairColor: "#d2ac6c", outfit: "tee" }).head(
     0,
-    -12,
-    4
+    8,
+    -4
   );
   const [teeth, hand] = [
-    woman.face("rightEar", "-.012,.005,-.01"),
-    woman.face("rightEar", "-.04,.015,.095"),
+    woman.face("rightEar", "-.012,.03,.01"),
+    woman.face("rightEar", "-.085,.045,-.06"),
   ];
-  woman.arm("right", hand, { by: "pinch", grip: "pinch", elbow: "-.3,-1,.6", palm: "1,0,-.4" });
+  woman.arm("right", hand, { by: "pinch", grip: "pinch", elbow: "-1,-.7,0", palm: "1,0,.8" });
   return scene(
-    { around: -100, from: 1.3 },
+    { around: -35, from: 1.3 },
     woman,
     laid(borrowed(pocketComb(), 0.05), spot(teeth, "-.02,0,0"), towards(hand, teeth), "-.3,1,0")
   );

@@ -1,5 +1,6 @@
-import { ball, box, brass, group, type Part, part, wood } from "../../kit";
+import { ball, box, brass, group, type Part, part, plastic } from "../../kit";
 import { person, scene, spot } from "../../people";
+import { pleatedSkirt } from "../../props/costume";
 import { burst, musicNotes, ripples } from "../../props/marks";
 
 export function wave(): Part {
@@ -19,11 +20,11 @@ function pointing(): Part {
 export { pointing as point };
 
 export function clap(): Part {
-  const woman = person("ruth", { face: "happy" })
-    .press("left", ".04,1.3,.36", "-1,.5,0", { fingers: "-.1,.4,1", grip: "relaxed" })
+  const woman = person("ruth", { face: "happy", outfit: "tee", top: "#a9c8e6" })
+    .press("left", ".04,1.3,.36", "-1,.5,0", { fingers: ".15,.8,1" })
     .press("right", "-.05,1.35,.36", "1,-.3,.25", { fingers: "0,.8,1", grip: "spread" });
   const sound = [20, 160].map((way) => burst(0.1, way, 60, 3).at(-0.01, 1.37, 0.44));
-  return scene({ around: -12, from: 1.08 }, woman, sound);
+  return scene({ around: -20, from: 1.14 }, woman, sound);
 }
 
 export function pray(): Part {
@@ -53,14 +54,14 @@ export function bow(): Part {
 }
 
 export function knock(): Part {
-  const man = person("tom")
+  const man = person("sam")
     .head(0, -12)
     .arm("right", "-.14,1.44,.39", { grip: "fist", fingers: "0,1,.35", palm: "0,0,1" });
-  const oak = wood("#d9b484", "y", 40);
+
   const door = group(
-    part(box(0.86, 2.1, 0.04), oak).at(0, 1.05),
+    part(box(0.86, 2.1, 0.04), plastic("#9cc6dd")).at(0, 1.05),
     [0.5, 1.55].map((height) =>
-      part(box(0.25, 0.75, 0.07, 0.015), wood("#c29462", "y", 40))
+      part(box(0.25, 0.75, 0.07, 0.015), plastic("#82b2cd"))
         .at(0.18, height)
         .paired()
     ),
@@ -98,7 +99,7 @@ export function hug(): Part {
 export function kiss(): Part {
   const face = { mouthPucker: 0.9, eyeBlink: 1 };
   const man = person("tom", { face }).trunk({ bend: 6 }).head(2, 0, 12);
-  const woman = person("ann", { face, top: "#c2527a", hair: "ponytail" })
+  const woman = person("ann", { face, top: "#c2527a", hair: "longHair" })
     .trunk({ bend: 6 })
     .head(-20, 0, 12);
   const facingHim = woman
@@ -153,7 +154,8 @@ export function dance(): Part {
     .arm("right", "-.58,1.15,.1", { palm: "0,0,1" });
   const woman = person("mei", {
     face: "happy",
-    outfit: "dress",
+    outfit: "fittedTee",
+    hem: 0.74,
     top: "#c9303c",
     bottom: "#c9303c",
     shoes: undefined,
@@ -164,6 +166,7 @@ export function dance(): Part {
     .leg("left", ".26,.2,-.12", { pitch: 60, knee: "-.2,0,1" })
     .arm("right", "-.4,1.84,.1", { by: "palm", grip: "cup", elbow: "-1,-1,0", palm: "-1,0,0" })
     .arm("left", ".68,1.42,.1", { palm: "0,-1,0" });
+  const skirt = pleatedSkirt(".42,.55 .32,.76 .215,.98 .14,1.12", "#c9303c").at(0.015);
   const music = ["-.5,1.6,0", "1.35,1.65,0"].map((place) => musicNotes(0.2).at(spot(place)));
-  return scene({}, man, woman.model().at(0.87, 0, 0), music);
+  return scene({}, man, group(woman.model(), skirt).at(0.87), music);
 }

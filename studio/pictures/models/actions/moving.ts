@@ -192,8 +192,7 @@ export function drive(): Part {
       .paired()
       .at(-0.37),
     boxes("-1.08,.6,.62 .34,.84,.85", trim, 0.06),
-    boxes("-1.16,.2,.77 .42,.78,2", paint, 0.1),
-    rods(".2,1.04,-.18 .12,1.03,.02 .02,.86,.135 -.17,.6,.1", 0.014, trim)
+    boxes("-1.16,.2,.77 .42,.78,2", paint, 0.1)
   );
   return scene({ around: 112, above: 10, at: "0,.98,.3", radius: 0.6 }, woman, car);
 }

@@ -25,7 +25,6 @@ import { boxes, drawn, rods } from "../../props/assembly";
 import { boards } from "../../props/joinery";
 import { stroke } from "../../props/marks";
 import {
-  AT_COUNTER,
   borrowed,
   counter,
   COUNTER_HEIGHT,
@@ -150,7 +149,7 @@ export function knit(): Part {
     16
   );
   return scene(
-    { around: -8, at: ".03,1.39,.25", radius: 0.39 },
+    { around: -8, at: ".04,1.4,.25", radius: 0.43 },
     woman,
     part(scarf, { print: stitches, roughness: 1 }),
     group(

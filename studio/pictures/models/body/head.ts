@@ -30,7 +30,7 @@ export function nose(): Part {
 
 export function mouth(): Part {
   const woman = person("mei", {
-    face: { mouthSmile: 0.5, jawOpen: 0.05, mouthUpperUp: 0.25 },
+    face: { mouthSmile: 0.4 },
     detail: 2,
   });
   return pointedOut(woman, woman.face("mouth", "-.018,-.003,-.006"), 220, {

@@ -4,7 +4,6 @@ import {
   fabric,
   gold,
   group,
-  lathe,
   leather,
   matte,
   overBall,
@@ -18,7 +17,7 @@ import {
 } from "../../kit";
 import { frontOf, patterned, person, scene } from "../../people";
 import { hoop, rods } from "../../props/assembly";
-import { brimmedHat, buttons } from "../../props/costume";
+import { brimmedHat, buttons, pleatedSkirt } from "../../props/costume";
 import { borrowed, SKY } from "../../props/staging";
 import { crown } from "../clothes/headwear";
 
@@ -90,11 +89,7 @@ export function bride(): Part {
     face: "happy",
     shoes: undefined,
   }).arms(".025,1.08,.25", { by: "handle", grip: "closed", thumb: "0,1,.2" });
-  const gown = part(lathe(".56,0 .46,.4 .32,.78 .21,1 .135,1.12", 120), {
-    color: white,
-    roughness: 0.5,
-    bump: ({ x, y, z }) => Math.sin(Math.atan2(x, z) * 17) * 0.02 * (1.12 - y),
-  });
+  const gown = pleatedSkirt(".56,0 .46,.4 .32,.78 .21,1 .135,1.12", white);
   const veil = part(
     drape(1.79, 0.95, (down) => 0.03 + 0.36 * down ** 0.5),
     { ...matte("#fff"), emissive: "#fff", emissiveIntensity: 0.15 }
@@ -119,7 +114,7 @@ export function bride(): Part {
   return scene(
     { around: -10, above: 4, from: 0.75, sky: SKY },
     woman,
-    gown.size(1, 1, 0.9).at(0, 0, 0.03),
+    gown,
     veil.at(0, 0, 0.02),
     bouquet,
     woman.onHead(group(pearls))
