@@ -6,7 +6,7 @@ helmet:
   nearRhyme: velvet
   describe: A hard hat that protects your head in sports.
   sentence: You buckle its strap under your chin.
-  phrase: On a motorcycle, always wear a…
+  phrase: Protect your head by wearing a…
   answers:
     function: protecting your head
     wear: on your head
