@@ -153,7 +153,7 @@ export function flute(): Part {
 }
 
 export function harmonica(): Part {
-  const numbers = drawn(10, (index) => lettering(30 + index * 26.6, 82, 13, index + 1));
+  const numbers = drawn(10, (index) => lettering(38 + index * 24.5, 82, 13, index + 1));
   const cover = group(
     boxes("-1.62,.12,-.5 1.62,.15,.5", brass),
     boxes("-1.6,.15,-.42 1.6,.17,.42", satin),

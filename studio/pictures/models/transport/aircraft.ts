@@ -214,7 +214,7 @@ export function parachute(): Part {
     gores("1.7,2.9 1.62,3.35 1.15,3.9 .55,4.15 0,4.2", 16, ["#d8262a", "#f6f4ee"]),
     times(16, (index) => {
       const hem = point().setFromCylindricalCoords(1.7, (index * TURN) / 16, 2.9);
-      return wire(hem, point(Math.sign(hem.x) * 0.22, 1.3), 0.007, black);
+      return wire(hem, point(hem.x < 0 ? -0.22 : 0.22, 1.3), 0.007, black);
     }),
     part(melt(["0,.58,0,.11 0,.88,0,.125", ...limbs], 0.04, 30), fabric("#20386b")),
     part(ball(0.085), white).at(0, 1.09),
