@@ -19,8 +19,10 @@ import {
   type Part,
   part,
   pipe,
+  type Point,
   point,
   readPoints,
+  readRows,
   refine,
   ring,
   type Shape,
@@ -94,6 +96,7 @@ export function bolt(): Part {
   return lying(
     group(
       part(hexagon(0.52), zinc).turn(0, 15).at(0, 3.2),
+      part(hexagon(0.55), zinc).at(0, 0.85),
       part(cylinder(0.39, 1), zinc).at(0, 2.5),
       part(cylinder(0.33, 2.2), zinc).at(0, 1.1),
       part(threaded(0.41, 2.08, 0.16), grooved(0.34, 0.4))
