@@ -34,7 +34,7 @@ caterpillar:
   nearRhyme: painkiller
   describe: A crawling creature that turns into a butterfly.
   sentence: It chews holes in your garden leaves.
-  phrase: Children love The Very Hungry…
+  phrase: A butterfly starts life as a…
   answers:
     action: spins a cocoon
     parts: many little legs
@@ -48,7 +48,7 @@ spider:
   rhyme: cider
   describe: A creature with eight legs that spins a web.
   sentence: It hangs from the ceiling by a thread.
-  phrase: The itsy bitsy…
+  phrase: That web was spun by a…
   answers:
     parts: eight legs
     action: spins a web
@@ -135,7 +135,7 @@ snail:
   rhyme: mail
   describe: A slow, slimy creature with a spiral shell.
   sentence: It leaves a shiny trail on the garden path.
-  phrase: Escargot is French for…
+  phrase: He's as slow as a…
   answers:
     parts: a spiral shell
     action: creeps along slowly
@@ -164,7 +164,7 @@ grasshopper:
   nearRhyme: shopper
   describe: A green insect that leaps through fields on long back legs.
   sentence: It springs away as you cross a summer meadow.
-  phrase: Aesop wrote The Ant and the…
+  phrase: Across the meadow leaped a long-legged green…
   answers:
     category: an insect
     color: green

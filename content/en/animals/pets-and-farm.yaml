@@ -65,7 +65,7 @@ pig:
   rhyme: big
   describe: A farm animal with a snout that oinks.
   sentence: Ham and bacon come from this animal.
-  phrase: Oink, oink, says the…
+  phrase: Ham and bacon come from a…
   answers:
     category: a farm animal
     noise: it oinks
@@ -80,7 +80,7 @@ sheep:
   rhyme: sleep
   describe: A farm animal that gives us wool.
   sentence: People count them to fall asleep.
-  phrase: Baa, baa, black…
+  phrase: To fall asleep, try counting…
   answers:
     category: a farm animal
     noise: it says baa
@@ -123,7 +123,7 @@ duck:
   rhyme: luck
   describe: A water bird that quacks.
   sentence: It waddles over to you at the pond.
-  phrase: Quack, quack, says the…
+  phrase: It walks and quacks like a…
   answers:
     category: a bird
     noise: it quacks

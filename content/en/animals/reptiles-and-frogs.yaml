@@ -6,7 +6,7 @@ turtle:
   rhyme: hurdle
   describe: A slow pond reptile with a hard shell.
   sentence: It pulls its head in when it is scared.
-  phrase: He's a Teenage Mutant Ninja…
+  phrase: That slow reptile is a snapping…
   answers:
     category: a reptile
     parts: a hard shell
@@ -64,7 +64,7 @@ frog:
   rhyme: jog
   describe: A small green animal that hops and croaks.
   sentence: It starts life as a tadpole.
-  phrase: Ribbit, ribbit, says the…
+  phrase: On the lily pad sat a…
   answers:
     color: green
     noise: it croaks

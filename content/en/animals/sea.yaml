@@ -19,7 +19,7 @@ shark:
   rhyme: park
   describe: A big ocean hunter with sharp teeth and a tall fin.
   sentence: Swimmers leave the water when they see its fin.
-  phrase: Jaws was a great white…
+  phrase: Swimmers fear the great white…
   answers:
     category: a big fish
     parts: rows of sharp teeth
@@ -34,7 +34,7 @@ dolphin:
   nearRhyme: often
   describe: A smart, friendly sea mammal that leaps and clicks.
   sentence: It plays in the waves beside boats.
-  phrase: Flipper was a bottlenose…
+  phrase: Beside our boat leaped a playful bottlenose…
   answers:
     category: a sea mammal
     noise: clicks and whistles

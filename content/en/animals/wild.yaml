@@ -19,7 +19,7 @@ monkey:
   rhyme: chunky
   describe: A playful, long-tailed animal that swings through trees and loves bananas.
   sentence: It chatters and climbs the ropes at the zoo.
-  phrase: Curious George is a little…
+  phrase: Swinging by its tail was a little…
   answers:
     category: a wild animal
     action: swings through trees
@@ -34,7 +34,7 @@ gorilla:
   rhyme: vanilla
   describe: A huge, black, hairy jungle animal that beats its chest.
   sentence: A big silverback leads the family.
-  phrase: King Kong was a giant…
+  phrase: Beating its chest was an eight-hundred-pound…
   answers:
     category: a wild animal
     action: beats its chest
@@ -119,7 +119,7 @@ hedgehog:
   nearRhyme: leapfrog
   describe: A small, prickly animal that rolls into a ball.
   sentence: It sniffs around English gardens at night.
-  phrase: The kids love playing Sonic the…
+  phrase: That spiny little ball is a curled-up…
   answers:
     category: a small animal
     feel: prickly
@@ -162,7 +162,7 @@ moose:
   rhyme: juice
   describe: The largest kind of deer, with wide, flat antlers.
   sentence: It wades in the lakes of Maine and Alaska.
-  phrase: Rocky's friend Bullwinkle is a…
+  phrase: Those huge antlers belong to a bull…
   answers:
     category: a wild animal
     parts: huge antlers

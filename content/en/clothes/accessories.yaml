@@ -50,7 +50,7 @@ gloves:
   rhyme: doves
   describe: Hand coverings with a place for each finger.
   sentence: You take them off to dig out your keys.
-  phrase: The boxer laced up his boxing…
+  phrase: To warm your fingers, put on your…
   answers:
     wear: on your hands
     material: leather or wool
@@ -107,7 +107,7 @@ belt:
   rhyme: melt
   describe: A leather strap with a buckle that holds up pants.
   sentence: You let it out a notch after a big meal.
-  phrase: Please fasten your seat…
+  phrase: Hold up your pants with a…
   answers:
     wear: around your waist
     material: leather

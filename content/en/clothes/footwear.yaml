@@ -20,7 +20,7 @@ boot:
   rhyme: fruit
   describe: Sturdy footwear that reaches up over the ankle.
   sentence: You pull it on to walk through mud.
-  phrase: Italy is shaped like a…
+  phrase: He pulled on his left cowboy…
   answers:
     wear: on your foot
     material: leather

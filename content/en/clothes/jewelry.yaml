@@ -63,7 +63,7 @@ crown:
   rhyme: town
   describe: The gold circle that a king wears on his head.
   sentence: A new queen receives it in a grand ceremony.
-  phrase: Jack fell down and broke his…
+  phrase: The king wears a golden…
   answers:
     who: kings and queens
     wear: on your head

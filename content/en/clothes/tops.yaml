@@ -67,7 +67,7 @@ vest:
   rhyme: best
   describe: A sleeveless top that buttons over a shirt.
   sentence: A groom wears one under his jacket.
-  phrase: The police officer wore a bulletproof…
+  phrase: A three-piece suit has pants, jacket and…
   answers:
     category: clothing
     parts: buttons and two armholes
@@ -141,7 +141,7 @@ bikini:
   rhyme: zucchini
   describe: A woman's two-piece outfit for the beach.
   sentence: She wears it to get a tan by the pool.
-  phrase: An itsy-bitsy yellow polka-dot…
+  phrase: She sunbathed in a two-piece string…
   answers:
     category: beachwear
     parts: a top and a bottom

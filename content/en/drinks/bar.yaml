@@ -50,7 +50,7 @@ martini:
   rhyme: zucchini
   describe: A drink of gin and vermouth with an olive.
   sentence: The bartender asks if you like it shaken or stirred.
-  phrase: James Bond orders a dry vodka…
+  phrase: Gin and vermouth make a dry…
   answers:
     category: an alcoholic drink
     material: gin and vermouth

@@ -33,7 +33,7 @@ raspberry:
   nearRhyme: library
   describe: A small, bumpy red fruit with a hollow middle.
   sentence: You pick it gently from a thorny bush.
-  phrase: Stick out your tongue and blow a…
+  phrase: The blackberry's soft red cousin is the…
   answers:
     category: a fruit
     color: pinkish red

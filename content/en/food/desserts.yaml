@@ -62,7 +62,7 @@ cookie:
   rhyme: rookie
   describe: A small, flat, sweet treat that you dunk in milk.
   sentence: You sneak one from the jar.
-  phrase: Chinese takeout comes with a fortune…
+  phrase: Milk and a chocolate chip…
   answers:
     category: a baked treat
     shape: flat and round

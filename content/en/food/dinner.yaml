@@ -105,7 +105,7 @@ beans:
   rhyme: jeans
   describe: They come in pinto, navy and kidney kinds.
   sentence: In Boston, they simmer for hours in molasses.
-  phrase: Go on, spill the…
+  phrase: A can of pork and…
   answers:
     shape: small and oval
     location: in a can

@@ -160,7 +160,7 @@ kiwi:
   rhyme: peewee
   describe: A small, fuzzy brown fruit that is green inside.
   sentence: You cut it in half and spoon it out.
-  phrase: New Zealand's fuzzy fruit is the…
+  phrase: That fuzzy fruit, green inside, is a…
   answers:
     category: a fruit
     color: brown outside, green inside
@@ -174,7 +174,7 @@ mango:
   rhyme: tango
   describe: A tropical fruit with orange flesh and a big flat pit.
   sentence: Indian cooks turn it into sweet chutney.
-  phrase: Thai sticky rice comes with sliced…
+  phrase: For tropical chutney, peel a ripe…
   answers:
     category: a tropical fruit
     color: red, green and gold

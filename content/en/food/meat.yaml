@@ -108,7 +108,7 @@ salami:
   rhyme: pastrami
   describe: A hard, cured Italian sausage with white specks.
   sentence: The deli slices it thin for your sub.
-  phrase: Half a pound of Genoa…
+  phrase: At the deli, he ordered hard Italian…
   answers:
     category: a deli meat
     appearance: red with white specks
@@ -137,7 +137,7 @@ salmon:
   rhyme: famine
   describe: A pink fish that swims upstream.
   sentence: You eat it smoked on a bagel.
-  phrase: A fillet of wild sockeye…
+  phrase: A bagel with cream cheese and smoked…
   answers:
     category: a fish
     color: pinkish orange

@@ -20,7 +20,7 @@ chips:
   rhyme: lips
   describe: Thin, crispy, salty slices that come in a bag.
   sentence: You scoop up onion dip with them.
-  phrase: The British love fish and…
+  phrase: Open a bag of potato…
   answers:
     category: a snack
     taste: salty
@@ -76,7 +76,7 @@ almonds:
   lastSound: z
   describe: Teardrop-shaped nuts that are made into milk.
   sentence: You toast slivers of them for green beans.
-  phrase: Marzipan is made from ground…
+  phrase: Top the green beans with toasted, slivered…
   answers:
     category: nuts
     shape: like teardrops

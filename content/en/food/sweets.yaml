@@ -77,7 +77,7 @@ jelly-beans:
   lastSound: z
   rhyme: jeans
   describe: Small, chewy, kidney-shaped candies in many colors.
-  sentence: President Reagan kept a jar of them on his desk.
+  sentence: You pick your favorite colors out of the jar.
   phrase: Fill Easter eggs with chewy, colorful…
   answers:
     category: a candy

@@ -178,7 +178,7 @@ eggplant:
   rhyme: chant
   describe: A large, glossy purple vegetable with a green cap.
   sentence: Italian cooks bread it and bake it with Parmesan.
-  phrase: Baba ganoush is made from roasted…
+  phrase: That big, glossy purple vegetable is an…
   answers:
     category: a vegetable
     color: dark purple

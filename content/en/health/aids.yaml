@@ -20,7 +20,7 @@ walker:
   rhyme: talker
   describe: A four-legged metal support that you hold with both hands.
   sentence: Some people put tennis balls on its feet.
-  phrase: Grandma shuffles along behind her…
+  phrase: After hip surgery, he used a four-legged…
   answers:
     function: keeping you steady
     parts: four legs and two grips
@@ -35,7 +35,7 @@ cane:
   rhyme: rain
   describe: A rod with a curved handle that you lean on.
   sentence: You hold it on your stronger side as you step.
-  phrase: The old man leans on his…
+  phrase: For balance, he leans on a wooden…
   answers:
     function: keeping your balance
     material: wood or aluminum
@@ -78,7 +78,7 @@ hearing-aid:
   rhyme: made
   describe: A small device in your ear that makes sounds louder.
   sentence: You turn it up to follow a conversation.
-  phrase: He's going deaf and needs a…
+  phrase: For her deaf ear, she wears a…
   answers:
     function: making sounds louder
     wear: behind your ear

@@ -135,7 +135,7 @@ mirror:
   rhyme: nearer
   describe: A sheet of glass that shows your reflection.
   sentence: You check your hair in it before going out.
-  phrase: Drivers should check the rearview…
+  phrase: Look at yourself in the…
   answers:
     function: seeing yourself
     location: in the bedroom

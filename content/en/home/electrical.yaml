@@ -6,7 +6,7 @@ lamp:
   rhyme: camp
   describe: A light with a base and a shade.
   sentence: You switch it on to read in bed.
-  phrase: Aladdin rubbed the magic…
+  phrase: Put a new shade on the…
   answers:
     function: lighting a room
     location: beside the bed

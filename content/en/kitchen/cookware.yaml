@@ -21,7 +21,7 @@ pan:
   rhyme: man
   describe: Shallow, round cookware with a long handle, for eggs and bacon.
   sentence: Butter sizzles as it melts in this.
-  phrase: It was a flash in the…
+  phrase: Cook the eggs in a frying…
   answers:
     function: cooking eggs and bacon
     shape: round and shallow

@@ -6,7 +6,7 @@ baseball:
   nearRhyme: tall
   describe: A pitcher throws this white thing with red stitches.
   sentence: Fans try to catch one after a home run.
-  phrase: Babe Ruth played major league…
+  phrase: The pitcher plays major league…
   answers:
     color: white with red stitches
     size: fits in your hand
@@ -21,7 +21,7 @@ basketball:
   rhyme: wall
   describe: You dribble this orange thing and shoot it through a hoop.
   sentence: Tall players bounce it down the court.
-  phrase: Michael Jordan played…
+  phrase: He dribbled and dunked the…
   answers:
     color: orange
     shape: round
@@ -81,7 +81,7 @@ racket:
   rhyme: jacket
   describe: A frame with strings for hitting a ball over a net.
   sentence: You swing it to serve on the court.
-  phrase: Serena Williams serves with her…
+  phrase: Hit the tennis ball with your…
   answers:
     function: hitting a ball
     parts: strings and a handle
@@ -96,7 +96,7 @@ golf-club:
   rhyme: tub
   describe: A long metal stick for hitting a ball off a tee.
   sentence: A caddie hands you one from the bag.
-  phrase: Tiger Woods swung his…
+  phrase: On the tee, he swung his…
   answers:
     function: hitting a small white ball
     material: metal
@@ -185,7 +185,7 @@ medal:
   rhyme: pedal
   describe: A round prize that hangs on a ribbon.
   sentence: A soldier gets one for bravery.
-  phrase: She won an Olympic bronze…
+  phrase: She won an Olympic gold…
   answers:
     category: a prize
     shape: round and flat

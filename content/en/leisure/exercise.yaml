@@ -64,7 +64,7 @@ skateboard:
   nearRhyme: sword
   describe: A short deck on four wheels that you ride standing.
   sentence: Teenagers do tricks on it at the park.
-  phrase: Tony Hawk does tricks on a…
+  phrase: The teenager does tricks on his four-wheeled…
   answers:
     parts: a deck and four wheels
     who: teenagers

@@ -6,7 +6,7 @@ guitar:
   rhyme: star
   describe: A wooden instrument with six strings that you strum.
   sentence: A country singer plays one on stage.
-  phrase: The rock star plays the electric…
+  phrase: He strummed a chord on his…
   answers:
     category: a musical instrument
     parts: six strings and a neck
@@ -65,8 +65,8 @@ trumpet:
   lastSound: t
   rhyme: dump it
   describe: A brass instrument with three valves and a bright sound.
-  sentence: Louis Armstrong played jazz on one.
-  phrase: Louis Armstrong played the…
+  sentence: It plays the high notes in a marching band.
+  phrase: At the funeral, taps sounded on a…
   answers:
     category: a musical instrument
     material: brass
@@ -109,7 +109,7 @@ flute:
   rhyme: boot
   describe: A thin silver instrument that you hold sideways and blow.
   sentence: Its high notes sound like a bird.
-  phrase: The Pied Piper played his magic…
+  phrase: She blew softly across her silver…
   answers:
     category: a musical instrument
     shape: a long, thin tube
@@ -138,7 +138,7 @@ harmonica:
   rhyme: Monica
   describe: A pocket instrument that you slide across your lips.
   sentence: You breathe in and out to play the blues on it.
-  phrase: Bob Dylan blows into his…
+  phrase: The blues singer blew on his pocket…
   answers:
     category: a musical instrument
     size: fits in a pocket
@@ -167,7 +167,7 @@ banjo:
   nearRhyme: mango
   describe: A round string instrument for bluegrass music.
   sentence: You pick it fast, and it twangs.
-  phrase: I come from Alabama with my…
+  phrase: The bluegrass player picks a five-string…
   answers:
     category: a musical instrument
     shape: round with a long neck

@@ -5,7 +5,7 @@ nest:
   rhyme: best
   describe: The home that a bird builds for its eggs.
   sentence: A robin makes one in your tree each spring.
-  phrase: One Flew Over the Cuckoo's…
+  phrase: The robin laid eggs in her…
   answers:
     function: holding eggs
     material: twigs and grass
@@ -50,7 +50,7 @@ web:
   rhyme: ebb
   describe: A sticky net, spun to catch flies.
   sentence: It sparkles with dew on the garden fence.
-  phrase: The children's book is called Charlotte's…
+  phrase: The spider is spinning a…
   answers:
     function: catching flies
     material: silk threads

@@ -105,7 +105,7 @@ gate:
   rhyme: late
   describe: A door in a fence.
   sentence: You latch it so the dog stays in.
-  phrase: San Francisco's bridge is the Golden…
+  phrase: To enter the yard, unlatch the…
   answers:
     action: swings open and shut
     parts: hinges and a latch

@@ -33,7 +33,7 @@ sunflower:
   nearRhyme: tower
   describe: A very tall yellow bloom with seeds that you can eat.
   sentence: It turns its big head to follow the light.
-  phrase: That tall yellow Kansas bloom is a…
+  phrase: That tall, yellow, seed-filled bloom is a…
   answers:
     color: yellow and brown
     size: as tall as a person

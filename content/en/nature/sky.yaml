@@ -48,7 +48,7 @@ earth:
   rhyme: birth
   describe: The planet that we live on.
   sentence: From space, it looks like a blue marble.
-  phrase: She's friendly and very down to…
+  phrase: We all live on planet…
   answers:
     category: a planet
     shape: round

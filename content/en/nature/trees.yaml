@@ -50,7 +50,7 @@ branch:
   nearRhyme: lunch
   describe: The part of a tree that grows out from the trunk.
   sentence: A strong wind can snap one off.
-  phrase: To make peace, offer an olive…
+  phrase: The squirrel ran along a tree…
   answers:
     category: part of a tree
     material: wood

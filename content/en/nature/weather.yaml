@@ -62,7 +62,7 @@ tornado:
   nearRhyme: potato
   describe: A spinning funnel of wind that wrecks houses.
   sentence: People run to the cellar when the siren sounds.
-  phrase: Dorothy's house was lifted by a…
+  phrase: That funnel cloud became a…
   answers:
     category: a storm
     shape: like a funnel
@@ -90,7 +90,7 @@ snowman:
   nearRhyme: pan
   describe: A white winter figure with a carrot nose.
   sentence: Children build one in the yard after a blizzard.
-  phrase: Frosty the…
+  phrase: After the blizzard, the kids built a…
   answers:
     parts: carrot nose, coal eyes
     shape: three big balls

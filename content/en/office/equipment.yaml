@@ -5,7 +5,7 @@ desk:
   rhyme: grotesque
   describe: A work table with drawers.
   sentence: Papers pile up on it at the office.
-  phrase: Hotel guests check in at the front…
+  phrase: She sits and works at her…
   answers:
     category: furniture
     function: working and writing
@@ -164,7 +164,7 @@ telephone:
   nearRhyme: microphone
   describe: A device with a cord and receiver, for making calls.
   sentence: You say hello when you pick it up.
-  phrase: Alexander Graham Bell invented the…
+  phrase: It's ringing, so answer the old rotary…
   answers:
     function: making calls
     noise: a loud ring

@@ -6,7 +6,7 @@ house:
   rhyme: mouse
   describe: A building where one family lives.
   sentence: You take out a mortgage to buy one.
-  phrase: The president lives in the White…
+  phrase: We bought a three-bedroom…
   answers:
     category: a building
     function: living in
@@ -50,7 +50,7 @@ factory:
   nearRhyme: battery
   describe: A large building where workers and machines make products.
   sentence: Its whistle blows at the end of a shift.
-  phrase: Willy Wonka owns a chocolate…
+  phrase: He works the assembly line at the…
   answers:
     category: a building
     happens: machines make products

@@ -5,7 +5,7 @@ castle:
   rhyme: hassle
   describe: A king's stone fortress with towers and a moat.
   sentence: Knights cross a drawbridge to get inside.
-  phrase: At the beach, we built a sand…
+  phrase: A moat surrounds the king's…
   answers:
     material: stone
     parts: towers, walls and a moat
@@ -33,7 +33,7 @@ windmill:
   nearRhyme: hill
   describe: A Dutch tower with four sails that turn in the breeze.
   sentence: It grinds grain into flour on a breezy day.
-  phrase: "Holland: tulips, wooden shoes and a turning…"
+  phrase: The breeze turns the old Dutch…
   answers:
     function: grinding grain
     parts: four big sails

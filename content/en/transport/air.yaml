@@ -6,7 +6,7 @@ airplane:
   nearRhyme: rain
   describe: A flying machine with two wings.
   sentence: You buckle your seat belt before it takes off.
-  phrase: Fold the sheet into a paper…
+  phrase: We flew overseas on an…
   answers:
     action: it flies
     parts: wings, engines and a tail

@@ -64,7 +64,7 @@ train:
   rhyme: chain
   describe: A line of cars that runs on rails.
   sentence: You wait for it on the platform at the station.
-  phrase: Down the tracks comes the choo-choo…
+  phrase: Down the tracks comes the freight…
   answers:
     category: a vehicle
     location: on railroad tracks

@@ -66,7 +66,7 @@ truck:
   rhyme: duck
   describe: A vehicle with an open bed for hauling loads.
   sentence: You borrow a friend's to move a couch.
-  phrase: The wreck was hauled by a tow…
+  phrase: He hauls lumber in his half-ton…
   answers:
     category: a vehicle
     function: hauling loads

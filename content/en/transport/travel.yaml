@@ -97,7 +97,7 @@ map:
   rhyme: cap
   describe: A drawing that shows streets, towns and rivers from above.
   sentence: You unfold it when you are lost.
-  phrase: X marks the spot on a treasure…
+  phrase: We got lost, so we unfolded the…
   answers:
     function: finding your way
     material: paper

@@ -50,7 +50,7 @@ submarine:
   rhyme: between
   describe: A navy vessel that travels underwater.
   sentence: Its crew looks out through a periscope.
-  phrase: We all live in a yellow…
+  phrase: The periscope rose from the navy's…
   answers:
     action: dives underwater
     who: the navy

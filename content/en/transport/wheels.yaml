@@ -36,7 +36,7 @@ scooter:
   rhyme: computer
   describe: A narrow board with two small wheels and a tall handlebar.
   sentence: You stand on it and push off with one foot.
-  phrase: A Vespa is a motor…
+  phrase: Push with one foot on your two-wheeled…
   answers:
     function: riding on the sidewalk
     parts: small wheels and a handlebar
