@@ -6,19 +6,29 @@ import { PlainRow, RowLabel } from "../components/form";
 import { Group } from "../components/layout";
 import { ListScreen } from "../components/screen";
 import { CREDITS } from "../constants/credits";
+import { useAppSelector } from "../hooks/useStore";
 
-const ALL_CREDITS = [
+const SHARED_CREDITS = [
   ...CREDITS,
   ...photoCredits.map((credit) => ({ ...credit, kind: "photograph" as const })),
   ...modelCredits.map((credit) => ({ ...credit, kind: "model" as const })),
-].map((credit, index) => ({ ...credit, id: String(index) }));
+];
 
 export default function Credits() {
   const { t } = useTranslation();
+  const { language, speakers } = useAppSelector((state) => state.pack);
+  const voices = speakers.map((speaker) => ({
+    ...speaker,
+    kind: "voice" as const,
+    title: t(`languages.${language}`),
+  }));
   return (
     <ListScreen
       title={t("credits.title")}
-      items={ALL_CREDITS}
+      items={[...voices, ...SHARED_CREDITS].map((credit, index) => ({
+        ...credit,
+        id: String(index),
+      }))}
       itemHeight={64}
       renderItem={({ kind, title, author, license }) => (
         <Group>

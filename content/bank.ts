@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { isEqual, uniqWith } from "es-toolkit";
 import { parse } from "yaml";
 import { z } from "zod";
 
@@ -122,11 +123,17 @@ function readCategory(folder: string, category: Category): Entry[] {
   });
 }
 
-/** People's recordings, by the text that each one says. */
-function readRecordings(folder: string): Map<string, string> {
+/** People's recordings, by the text that each one says, and who to credit for them. */
+function readRecordings(folder: string) {
   const list = path.join(folder, "credits.yaml");
   const recordings = existsSync(list) ? Object.entries(readYaml(list, recordingsSchema)) : [];
-  return new Map(recordings.map(([said, { file }]) => [said, path.join(folder, file)]));
+  return {
+    recordings: new Map(recordings.map(([said, { file }]) => [said, path.join(folder, file)])),
+    speakers: uniqWith(
+      recordings.map(([, { author, license }]) => ({ author, license })),
+      isEqual
+    ),
+  };
 }
 
 /** Everything written for one language. Entries are in pack order: category, file, entry. */
@@ -140,6 +147,6 @@ export function readBank(content: string, language: Language) {
     sounds: readYaml(path.join(folder, "sounds.yaml"), soundsSchema),
     prompts: readYaml(path.join(folder, "prompts.yaml"), promptsSchema),
     voice: readYaml(path.join(folder, "voice.yaml"), voiceSchema),
-    recordings: readRecordings(path.join(folder, "recordings")),
+    ...readRecordings(path.join(folder, "recordings")),
   };
 }

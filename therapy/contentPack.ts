@@ -58,6 +58,8 @@ export const contentPackSchema = z.strictObject({
   test: z.array(z.string()).length(TEST_LENGTH),
   questions: z.record(z.enum(PROMPTS), question.extend({ person: question.optional() })),
   sentenceQuestions: z.record(z.enum(SENTENCE_PROMPTS), question),
+  /** The people whose recordings replace made clips. */
+  speakers: z.array(z.strictObject({ author: z.string(), license: z.string() })),
   /** Where each clip lies: its audio pack's name, then its offset and length in bytes. */
   clips: z.record(clipKey, z.tuple([z.string(), z.int().min(0), z.int().min(1)])),
 });

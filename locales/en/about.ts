@@ -31,7 +31,7 @@ export const about = {
       },
       pictures: {
         title: "Pictures",
-        body: "Most animals are openly licensed photographs. The other pictures are computer renders of 3D models, and the people in them are not real.",
+        body: "Most animals and a few places are openly licensed photographs. They were cropped, some with the background extended, and keep their licenses. The other pictures are computer renders, and the people in them are not real.",
       },
       voice: {
         title: "Voice",

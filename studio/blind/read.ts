@@ -44,7 +44,8 @@ function isRight({ text, accepted }: Entry, answer: string): boolean {
     .some((name) => forms(name).includes(bare(answer)) || forms(bare(answer)).includes(name));
 }
 
-for (const kind of KINDS) {
+const named = process.argv.slice(2);
+for (const kind of KINDS.filter((name) => named.length === 0 || named.includes(name))) {
   const lines = readFileSync(join(import.meta.dirname, `readings/${kind}.txt`), "utf8").matchAll(
     /^(\w+) (.+)$/gm
   );
@@ -60,8 +61,11 @@ for (const kind of KINDS) {
     groupBy(read, ({ entry }) => (entry.type === "noun" ? "nouns" : "verbs and adjectives"))
   )) {
     const misses = judged.filter(({ entry, answer }) => !isRight(entry, answer));
-    misses.forEach(({ entry, answer }) =>
-      console.log(`  ${entry.file} ${entry.text}: read as ${answer}`)
+    misses.forEach(({ entry, shown, answer }) =>
+      console.log(
+        `  ${entry.file} ${entry.text}: read as ${answer}`,
+        kind === "picture" ? "" : `(${shown})`
+      )
     );
     console.log(`${kind}, ${group}: ${judged.length - misses.length} of ${judged.length}`);
   }

@@ -49,7 +49,7 @@ function writeAudioPacks(language: string, packs: Map<string, Buffer[]>) {
 
 /** Writes a language's finished words and their audio into assets/content. */
 export function writePack(bank: Bank) {
-  const { language, test } = bank;
+  const { language, test, speakers } = bank;
   const { clips, questions, words: written } = catalog(bank);
   const words = written.flatMap(finished);
   const common = clips.filter(({ role }) => role === "sound" || role === "question");
@@ -71,7 +71,14 @@ export function writePack(bank: Bank) {
   const { places, packs } = layOutClips(
     groupBy([...homes.keys()], (key) => `${language}_${homes.get(key)}`)
   );
-  const pack = contentPackSchema.parse({ language, words, test, ...questions, clips: places });
+  const pack = contentPackSchema.parse({
+    language,
+    words,
+    test,
+    ...questions,
+    speakers,
+    clips: places,
+  });
 
   writeAudioPacks(language, packs);
   writeWhole(packFile(language), packJson(pack));
