@@ -10,4 +10,9 @@ config.resolver.blockList = [
   /[\\/]studio[\\/](node_modules|sources|\.cache|\.venv)[\\/]/,
 ].flat();
 
+// A module is run when it is first used, and not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -2,11 +2,13 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
-const { assetExts, blockList } = require("../metro.config").resolver;
+const { resolver, transformer } = require("../metro.config");
 
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.join(__dirname, "..")];
-Object.assign(config.resolver, { assetExts, blockList });
+config.resolver.assetExts = resolver.assetExts;
+config.resolver.blockList = resolver.blockList;
+config.transformer.getTransformOptions = transformer.getTransformOptions;
 
 module.exports = config;

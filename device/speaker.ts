@@ -17,6 +17,7 @@ export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
   const listeners = new Set<() => void>();
   let state: SpeakerState = { failed: [] };
   let latestRequest = 0;
+  let prepared = new Map<string, string>();
 
   function update(speaking: string | undefined, failed = state.failed): void {
     if (speaking !== state.speaking || failed.length !== state.failed.length) {
@@ -47,7 +48,8 @@ export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
     audio.stop();
     update(key);
     try {
-      const uri = key && (await load(key));
+      // A prepared clip starts before the screen is redrawn, and not after.
+      const uri = key && (prepared.get(key) ?? (await load(key)));
       if (uri && request === latestRequest) {
         audio.play(uri, rate);
       }
@@ -62,8 +64,12 @@ export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
     say,
     /** Loads clips ahead of the taps that will ask for them. */
     prepare(keys: (string | undefined)[]): void {
-      for (const key of compact(keys)) {
-        load(key).catch(() => update(state.speaking, union(state.failed, [key])));
+      prepared = new Map([...prepared].filter(([key]) => keys.includes(key)));
+      for (const key of compact(keys).filter((wanted) => !prepared.has(wanted))) {
+        load(key).then(
+          (uri) => prepared.set(key, uri),
+          () => update(state.speaking, union(state.failed, [key]))
+        );
       }
     },
     getState: (): SpeakerState => state,
