@@ -54,21 +54,17 @@ export function angry(): Part {
 }
 
 export function surprised(): Part {
-  const woman = person("mei", {
-    face: {
-      ...EXPRESSIONS.surprised,
-      browInnerUp: 1.7,
-      browOuterUp: 0.8,
-      jawOpen: 0.6,
-      mouthSmile: 0.25,
-    },
-  });
-  woman.arms(woman.face("mouth", ".05,-.11,-.01"), {
-    grip: "relaxed",
-    fingers: ".4,1,-.2",
-    palm: "-1,.3,-.3",
-  });
-  return scene({ at: woman.face("nose"), radius: 0.2, above: 3 }, woman);
+  const face = {
+    ...EXPRESSIONS.surprised,
+    browInnerUp: 1.8,
+    browOuterUp: 1.3,
+    jawOpen: 0.5,
+    mouthPucker: 0.35,
+    mouthRollLower: 0.35,
+    mouthSmile: 0.2,
+  };
+  const man = person("tom", { face, age: 35, hair: "croppedHair", top: "#5c8a5e" });
+  return scene({ at: man.face("nose"), radius: 0.18, above: 0 }, man);
 }
 
 export const tall = (): Part =>
