@@ -63,7 +63,9 @@ export function toilet(): Part {
       .size(1, 1, 0.85)
       .turn(-90)
       .at(0, y + 0.01, z + 0.04),
-    part(ball(0.085, 0.002, 0.11), water).at(0, y - 0.09, 0.08)
+    part(ball(0.085, 0.002, 0.11), water).at(0, y - 0.09, 0.08),
+    part(box(0.22, 0.1, 0.2, 0.025), porcelain).at(0, y - 0.025, -0.16),
+    tiling(6, 8, 0.11, TILE).at(-0.05, 0.44, -0.272)
   ).seen({ around: 34, above: 24 });
 }
 
