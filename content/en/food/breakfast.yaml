@@ -1,4 +1,5 @@
 egg:
+  accepted: [fried egg]
   syllables: 1
   firstSound: ɛ
   lastSound: g
