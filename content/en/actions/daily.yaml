@@ -23,7 +23,7 @@ pour:
 
 chop:
   text: chopping
-  accepted: [slicing]
+  accepted: [slicing, cutting]
   syllables: 2
 
 wash:

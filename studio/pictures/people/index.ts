@@ -1,4 +1,3 @@
-export type { Looks } from "./cast";
 export { EXPRESSIONS } from "./expressions";
 export { type Person, person } from "./person";
 export { frontOf, pointedOut, scene, type Shot } from "./scene";

@@ -3,7 +3,7 @@ import { dirname, join } from "node:path";
 import { group, type Part, type Point, type Surface } from "../kit";
 import { landmarks, shapeBody } from "./body";
 import { CAST, type Looks } from "./cast";
-import { type Dyes, finished, fit, type Fitted, garment } from "./garments";
+import { finished, fit, type Fitted, garment } from "./garments";
 import { Pose } from "./pose";
 import { type Spot, spot } from "./skeleton";
 import { bareFaces, coating } from "./skin";
@@ -31,19 +31,9 @@ export class Person extends Pose {
 
   /** Puts on a hat or the like, modelled with its origin on the landmark. */
   onHead(worn: Part, landmark: keyof Landmarks = "eyes"): Part {
-    return this.fixedTo("head", group(worn).at(this.landmarks[landmark]));
-  }
-
-  /** Moves a thing that was modelled on the unposed figure along with one of its bones. */
-  fixedTo(bone: string, worn: Part): Part {
-    const carried = group(worn);
-    carried.applyMatrix4(this.skeleton.motion(bone));
+    const carried = group(group(worn).at(this.landmarks[landmark]));
+    carried.applyMatrix4(this.skeleton.motion("head"));
     return carried;
-  }
-
-  /** One item in this pose, with nobody in it. */
-  garment(item: Item, dyes: Dyes = {}): Part {
-    return garment(item, this.fit(item, dyes.hem), dyes);
   }
 
   /** Foam, a cap or a beard, as thick as `thickness` says for each place from between the eyes. */
@@ -62,7 +52,7 @@ export class Person extends Pose {
         { ...skinSurface(looks), color },
         detail
       ),
-      garment(looks.outfit, outfit, looks),
+      garment(outfit, looks),
       shoes ? finished(this.fit(shoes), { image: readItem(shoes).image, roughness: 0.5 }) : [],
       this.hair(),
       this.eyesAndMouth()

@@ -138,8 +138,8 @@ export function pull(): Part {
     .head(16)
     .leg("left", ".12,.11,.4", { pitch: -20 })
     .leg("right", "-.12,.09,-.12")
-    .hold("left", "0,.9,.13", "0,-.25,1")
-    .hold("right", "-.02,.945,-.04", "0,-.25,1");
+    .hold("left", "0,.9,.13", "0,-.25,1", { fingers: "-.4,-1,0" })
+    .hold("right", "-.02,.93,0", "0,-.25,1", { fingers: ".4,-1,0" });
   const rope = tube(
     "-.2,.35,-.3 -.2,.8,-.2 -.04,.945,-.08 0,.9,.13 0,.78,.5 0,.62,1",
     (along, angle) => 0.016 + 0.003 * Math.sin(angle * 2 + along * 260),

@@ -98,7 +98,7 @@ export function cook(): Part {
   const man = person("sam", { face: "absorbed", top: "#4f86b8" })
     .trunk({ bend: 8 })
     .look("0,1,.5")
-    .hold("right", "-.2,1.05,.28", ".15,-.1,1")
+    .hold("right", "-.2,1.05,.28", ".15,-.1,1", { fingers: ".4,-1,0", elbow: "-.4,0,-1" })
     .hold("left", ".03,1.2,.38", "-.6,-.7,.6", { elbow: "1,-.5,-.5" });
   const egg = group(
     part(ball(0.05, 0.006, 0.045), glazed("#fff")),

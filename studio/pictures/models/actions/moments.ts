@@ -75,13 +75,14 @@ export function listen(): Part {
   const woman = person("ruth", {
     face: { eyeLookOutRight: 0.8, eyeLookInLeft: 0.8, browInnerUp: 0.6, browOuterUp: 0.5 },
     hair: "ponytail",
+    hairColor: "#9c9995",
   })
     .trunk({ sway: 8 })
     .head(0, 18, 4);
-  woman.press("right", woman.face("rightEar", "-.03,-.045,-.015"), ".4,0,1", {
+  woman.press("right", woman.face("rightEar", "-.035,-.06,-.01"), ".4,0,1", {
     fingers: "0,1,0",
     grip: "relaxed",
-    elbow: "-1,-1,.6",
+    elbow: "-.3,-1,.3",
   });
   return scene({ around: -10, from: 1.28 }, woman, ripples(0.12, 180).at(woman.face("rightEar")));
 }

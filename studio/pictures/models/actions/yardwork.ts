@@ -12,6 +12,7 @@ import {
   point,
   puffed,
   random,
+  slab,
   stone,
   times,
   tube,
@@ -144,12 +145,8 @@ export function paint(): Part {
   const woman = person("mei", { outfit: "overalls", top: undefined })
     .head(-5, -35)
     .hold("right", hand, line, { fingers: "0,-.2,1", elbow: "-.3,-1,0" });
-  const coat = times(8, (index) =>
-    boxes(
-      `${index * 0.12 - 0.42},0,.488 ${index * 0.12 - 0.295},${1.68 + random(0, 0.14) + index * 0.02},.5`,
-      matte("#3479cc")
-    )
-  );
+  const strokes = times(8, (index) => `V${1.66 + random(0, 0.12) + index * 0.02}q.06,.03 .12,0`);
+  const coat = part(slab(`M-.42,0${strokes.join("")}V0Z`, 0.002), matte("#3479cc")).at(0, 0, 0.489);
   return scene(
     { around: -122, at: "-.15,1.45,.3", radius: 0.48 },
     woman,

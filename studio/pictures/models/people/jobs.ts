@@ -163,14 +163,14 @@ export function teacher(): Part {
   const sums = svg(
     100,
     80,
-    `<rect width="100" height="80" fill="#27493b"/><g fill="#f2f2ea" font-size="15"><text x="56" y="22">A B C</text><text x="58" y="46">2 + 2 = 4</text><text x="58" y="68">3 + 1 =</text></g>`
+    `<rect width="100" height="80" fill="#27493b"/><g fill="#f2f2ea" font-size="15"><text x="56" y="22">A B C</text><text x="58" y="43">2 + 2 = 4</text></g>`
   );
   return scene(
     { above: 3, at: ".36,1.4,0", radius: 0.65 },
     woman,
     boards("0,1.1,-.24 1,1.92,-.2", "#b9834a"),
     part(box(0.93, 0.75, 0.01), { print: sums, roughness: 0.9 }).at(0.5, 1.51, -0.198),
-    rods(".34,1.24,.11 .6,1.5,.04", 0.006, wood("#d9b578"))
+    rods(".34,1.24,.11 .55,1.45,.05", 0.006, wood("#d9b578"))
   );
 }
 
@@ -197,7 +197,7 @@ export function judge(): Part {
     plastic("#fff")
   );
   return scene(
-    { above: 6, at: "-.04,1.33,.2", radius: 0.48 },
+    { above: 6, at: "-.04,1.37,.2", radius: 0.48 },
     model,
     collar.turn(-32).at(frontOf(model, "0,1.455", 0.016)),
     gavel.turn(0, 0, 18).at(-0.27, 1.24, 0.32),
