@@ -2,4 +2,4 @@ export { EXPRESSIONS } from "./expressions";
 export { type Person, person } from "./person";
 export { frontOf, pointedOut, scene, type Shot } from "./scene";
 export { frame, type Spot, spot } from "./skeleton";
-export { patterned } from "./textures";
+export { patterned, plain } from "./textures";

@@ -74,3 +74,6 @@ export function patterned(color: string, drawing: string): Surface {
   );
   return { print, roughness: 0.9 };
 }
+
+/** Cloth without the shading of a dye, which would show as a stain under a raised arm. */
+export const plain = (color: string): Surface => ({ color, roughness: 0.9 });

@@ -11,7 +11,7 @@ import {
   rubber,
   wood,
 } from "../../kit";
-import { person, scene } from "../../people";
+import { person, plain, scene } from "../../people";
 import { boxes, rods } from "../../props/assembly";
 import { stroke, trail } from "../../props/marks";
 import { lawn } from "../../props/staging";
@@ -19,7 +19,7 @@ import { baseball, soccerBall } from "../leisure/balls";
 import { bowlingPins } from "../leisure/contests";
 
 function throwing(): Part {
-  const man = person("tom", { outfit: "tee", shoes: "sneakers" })
+  const man = person("tom", { top: plain("#6d9bd0"), outfit: "tee", shoes: "sneakers" })
     .trunk({ hips: "0,.84,0", lean: -6, turn: -35, twist: -35 })
     .head(-5, 60)
     .stand(0.1, 0.4, -0.3)
@@ -40,6 +40,7 @@ export { throwing as throw };
 
 function catching(): Part {
   const woman = person("ann", {
+    top: plain("#2f8f8c"),
     face: { eyeWide: 0.6, browInnerUp: 0.6, mouthSmile: 0.6 },
     outfit: "tee",
   })
@@ -67,7 +68,7 @@ function catching(): Part {
 export { catching as catch };
 
 export function kick(): Part {
-  const man = person("sam", { hem: 0.62, bottom: "#eceae4" })
+  const man = person("sam", { top: plain("#c4432f"), hem: 0.62, bottom: "#eceae4" })
     .trunk({ hips: "0,.88,0", lean: -14, bend: 14 })
     .head(12)
     .stand(0.08)

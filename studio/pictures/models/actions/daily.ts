@@ -1,5 +1,5 @@
 import { chrome, ease, glazed, lathe, type Part, part } from "../../kit";
-import { person, scene, spot } from "../../people";
+import { person, plain, scene, spot } from "../../people";
 import { rods } from "../../props/assembly";
 import {
   AT_COUNTER,
@@ -21,7 +21,7 @@ import { banana, pineapple } from "../food/tropical";
 import { shoppingCart } from "../transport/carts";
 
 export function wash(): Part {
-  const woman = person("joy", { face: "absorbed" })
+  const woman = person("ann", { face: "absorbed", outfit: "tee" })
     .trunk({ bend: 16 })
     .look("0,1.1,.45")
     .press("left", ".008,1.19,.42", "-1,.5,0", { grip: "relaxed" })
@@ -37,7 +37,7 @@ export function wash(): Part {
     ),
     rods("0,1.04,.7 0,1.38,.7 0,1.38,.48 0,1.33,.48; 0,1.12,.7 -.08,1.15,.7", 0.014, chrome, 0.09),
     rods("0,1.33,.48 0,1.06,.48", 0.009, WATER),
-    specks(110, 0.013, ".08,.07,.08", FOAM).at(-0.01, 1.2, 0.42)
+    specks(260, 0.007, ".05,.04,.06", FOAM).at(-0.02, 1.22, 0.42)
   );
 }
 
@@ -69,11 +69,12 @@ export function shave(): Part {
 }
 
 export function comb(): Part {
-  const woman = person("ann", { hair: "longHair", hairColor: "#d2ac6c", outfit: "tee" }).head(
-    0,
-    8,
-    -4
-  );
+  const woman = person("ann", {
+    top: plain("#2f8f8c"),
+    hair: "longHair",
+    hairColor: "#d2ac6c",
+    outfit: "tee",
+  }).head(0, 8, -4);
   const [teeth, hand] = [
     woman.face("rightEar", "-.012,.03,.01"),
     woman.face("rightEar", "-.085,.045,-.06"),
@@ -90,7 +91,7 @@ export function brush(): Part {
   const man = person("ken", {
     face: { mouthSmile: 0.9, mouthUpperUp: 0.7, mouthLowerDown: 0.8, jawOpen: 0.18 },
     outfit: "tee",
-    top: "#e5e2da",
+    top: plain("#5f9468"),
   }).head(-4);
   const [bristles, hand] = [
     man.face("mouth", "-.012,0,.012"),

@@ -1,5 +1,5 @@
 import { ball, box, brass, group, type Part, part, plastic } from "../../kit";
-import { person, scene, spot } from "../../people";
+import { person, plain, scene, spot } from "../../people";
 import { pleatedSkirt } from "../../props/costume";
 import { burst, musicNotes, ripples } from "../../props/marks";
 
@@ -12,7 +12,7 @@ export function wave(): Part {
 }
 
 function pointing(): Part {
-  const woman = person("joy")
+  const woman = person("joy", { top: plain("#e2a826") })
     .head(-4, -15)
     .arm("right", "-.2,1.47,.48", { grip: "point", palm: "1,-.3,0" });
   return scene({ around: -68, from: 1.1 }, woman);
@@ -156,7 +156,7 @@ export function dance(): Part {
     face: "happy",
     outfit: "fittedTee",
     hem: 0.74,
-    top: "#c9303c",
+    top: plain("#c9303c"),
     bottom: "#c9303c",
     shoes: undefined,
   })

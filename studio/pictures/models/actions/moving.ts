@@ -16,7 +16,7 @@ import {
   slab,
   steel,
 } from "../../kit";
-import { person, scene, spot } from "../../people";
+import { person, plain, scene, spot } from "../../people";
 import { boxes, rods } from "../../props/assembly";
 import { boards } from "../../props/joinery";
 import { ripples, stroke, trail } from "../../props/marks";
@@ -47,7 +47,7 @@ export function walk(): Part {
 }
 
 export function jump(): Part {
-  const woman = person("mei", { face: "happy", outfit: "tee" })
+  const woman = person("mei", { top: plain("#c2527a"), face: "happy", outfit: "tee" })
     .trunk({ hips: "0,1.05,0", bend: -6 })
     .legs(".17,.66,-.28", { pitch: 100, knee: ".2,-.3,1" })
     .arms(".46,1.88,.1", { grip: "spread", palm: "0,0,1", elbow: "1,-1,0" });
@@ -94,7 +94,7 @@ export function climb(): Part {
 }
 
 export function fall(): Part {
-  const man = person("ken", { face: "surprised", top: "#d08a34" })
+  const man = person("ken", { face: "surprised", top: plain("#d08a34") })
     .trunk({ hips: "0,.58,0", lean: -52, bend: 10 })
     .head(18, -30)
     .leg("right", "-.12,.78,.76", { pitch: -70, knee: "0,1,0" })
@@ -114,7 +114,12 @@ export function fall(): Part {
 }
 
 export function stretch(): Part {
-  const woman = person("ann", { outfit: "tee", bottom: "#33363f", shoes: "sneakers" })
+  const woman = person("ann", {
+    top: plain("#2f8f8c"),
+    outfit: "tee",
+    bottom: "#33363f",
+    shoes: "sneakers",
+  })
     .trunk({ hips: ".05,.87,0", roll: 8, sway: 32 })
     .stand(0.3)
     .arm("left", "-.42,1.76,.05", { grip: "flat", elbow: "1,1,0", palm: "0,-1,0" })
@@ -132,7 +137,7 @@ export function sleep(): Part {
     const at = point((across - 0.5) * 1.1, 0, 1.1 - along * 1.5);
     const aside = Math.abs(at.x);
     return at.setY(
-      0.36 + 0.19 * ease(aside, 0.56, 0.46) + 0.2 * ease(aside, 0.46, 0.08) + noise(at, 6) * 0.014
+      0.36 + 0.19 * ease(aside, 0.56, 0.46) + 0.22 * ease(aside, 0.46, 0.08) + noise(at, 6) * 0.014
     );
   });
   const snores = [0.04, 0.055, 0.075].map((size) =>
@@ -155,13 +160,13 @@ export function sleep(): Part {
 export function meditate(): Part {
   const woman = person("joy", {
     face: "asleep",
-    top: "#ece7dc",
+    top: plain("#c98a9b"),
     bottom: "#56606e",
     shoes: undefined,
   })
     .trunk({ hips: "0,.13,0" })
-    .leg("left", "-.08,.08,.36", { knee: "1,.25,.4", out: -80, pitch: 20 })
-    .leg("right", ".08,.08,.22", { knee: "-1,.25,.6", out: -80, pitch: 20 })
+    .leg("left", "-.08,.12,.36", { knee: "1,.25,.4", out: -80, pitch: 20 })
+    .leg("right", ".08,.11,.22", { knee: "-1,.25,.6", out: -80, pitch: 20 })
     .arms(".35,.28,.24", { grip: "pinch", palm: "0,1,0", fingers: "1,0,.7" });
   return scene({ above: 12 }, woman, mat("#4f9a94"));
 }

@@ -64,7 +64,7 @@ export function write(): Part {
   const [nib, line] = [point(-0.04, COUNTER_HEIGHT + 0.003, 0.39), spot("-.5,.8,-.3").normalize()];
   const man = person("walter", { face: "absorbed", top: "#4d6f96" })
     .trunk({ hips: "0,.82,0", bend: 18 })
-    .look(nib)
+    .head(-4)
     .arm("right", nib.clone().addScaledVector(line, 0.04), {
       by: "pinch",
       grip: "pinch",

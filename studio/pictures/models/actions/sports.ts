@@ -15,7 +15,7 @@ import {
   steel,
   tube,
 } from "../../kit";
-import { type Person, person, scene } from "../../people";
+import { type Person, person, plain, scene } from "../../people";
 import { boxes, hoop, rods } from "../../props/assembly";
 import { burst } from "../../props/marks";
 import { terrain } from "../../props/outdoors";
@@ -34,7 +34,12 @@ const skullcap = (wearer: Person, color: string, thickness = 0.006): Part =>
   wearer.coating(({ y, z }) => ease(y - z * 0.42, 0.02, 0.035) * thickness - 0.002, plastic(color));
 
 export function lift(): Part {
-  const man = person("sam", { face: "straining", hem: 0.62, bottom: "#2b3550" })
+  const man = person("sam", {
+    top: plain("#c4432f"),
+    face: "straining",
+    hem: 0.62,
+    bottom: "#2b3550",
+  })
     .trunk({ hips: "0,.84,-.04" })
     .stand(0.25)
     .arms(".4,1.83,.02", { by: "handle", grip: "closed", thumb: "-1,0,0", elbow: "1,-.5,0" });
@@ -95,7 +100,12 @@ export function dive(): Part {
 }
 
 export function surf(): Part {
-  const woman = person("ann", { ...SWIMMER, hair: "ponytail", top: "#e2542f", bottom: "#20242e" })
+  const woman = person("ann", {
+    ...SWIMMER,
+    hair: "ponytail",
+    top: plain("#e2542f"),
+    bottom: "#20242e",
+  })
     .trunk({ hips: "0,.72,-.12", lean: 24, twist: 15 })
     .head(-18, 40)
     .stand(0.32)
@@ -149,7 +159,7 @@ export function ski(): Part {
 }
 
 export function skate(): Part {
-  const woman = person("mei", { face: "happy", bottom: "#2b2d38" })
+  const woman = person("mei", { top: plain("#c2527a"), face: "happy", bottom: "#2b2d38" })
     .trunk({ hips: "0,.96,0", lean: 28, bend: -12 })
     .head(-14, -25)
     .leg("left", ".03,.17,.06")
@@ -178,7 +188,7 @@ export function skate(): Part {
 }
 
 export function box(): Part {
-  const man = person("sam", { face: "straining", top: "#5b6470" })
+  const man = person("sam", { face: "straining", top: plain("#5b6470") })
     .trunk({ hips: "0,.88,0", lean: 8, twist: -25 })
     .head(0, 20)
     .stand(0.14, 0.25, -0.25)

@@ -17,7 +17,7 @@ import {
   tube,
   wood,
 } from "../../kit";
-import { frontOf, patterned, person, scene } from "../../people";
+import { frontOf, patterned, person, plain, scene } from "../../people";
 import { boxes, rods } from "../../props/assembly";
 import { brimmedHat, buttons, worn } from "../../props/costume";
 import { boards } from "../../props/joinery";
@@ -90,7 +90,7 @@ export function nurse(): Part {
 }
 
 export function chef(): Part {
-  const man = person("ken", { outfit: "sweater", top: "#f4f3ef", hair: "croppedHair" }).hold(
+  const man = person("ken", { outfit: "sweater", top: plain("#f4f3ef"), hair: "croppedHair" }).hold(
     "right",
     "-.22,1.18,.3",
     "1,0,.2"
