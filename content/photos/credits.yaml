@@ -71,12 +71,6 @@ n_crab:
     license: CC0-1.0,
     source: "https://commons.wikimedia.org/wiki/File:Sally_Lightfoot_Crab_2019.jpg",
   }
-n_crocodile:
-  {
-    author: "Djambalawa",
-    license: Public domain,
-    source: "https://commons.wikimedia.org/wiki/File:Saltwater_Crocodile_on_a_river_bank_(cropped).jpg",
-  }
 n_dandelion:
   {
     author: "Clemens Engelhardt",

@@ -42,21 +42,6 @@ lizard:
     parts: four legs, long tail
     location: on sunny rocks
 
-crocodile:
-  accepted: [alligator, croc]
-  syllables: 3
-  firstSound: k
-  lastSound: l
-  rhyme: smile
-  describe: A huge reptile of the Nile, with long jaws.
-  sentence: It lies in the river with only its eyes showing.
-  phrase: See you later! After a while,…
-  answers:
-    category: a reptile
-    parts: long jaws, sharp teeth
-    location: in rivers and swamps
-    size: longer than a man
-
 frog:
   syllables: 1
   firstSound: f

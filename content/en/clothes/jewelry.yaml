@@ -34,7 +34,7 @@ earrings:
   nearRhyme: clearing
   describe: A pair of jewels that hang beside your face.
   sentence: She got her lobes pierced so she could wear them.
-  phrase: A pair of gold hoop…
+  phrase: She wore a pair of dangling…
   answers:
     category: jewelry
     wear: on your lobes

@@ -126,7 +126,7 @@ dress:
   rhyme: mess
   describe: A woman's top and skirt, all in one piece.
   sentence: She zips it up the back before the party.
-  phrase: The bride wore a white wedding…
+  phrase: She wore a sleeveless cocktail…
   answers:
     category: clothing
     who: women and girls

@@ -106,7 +106,7 @@ soda:
   rhyme: Dakota
   describe: A sweet, fizzy drink that comes in a can.
   sentence: It sprays everywhere if you shake the can.
-  phrase: Ginger ale is a kind of…
+  phrase: A fizzy can of diet…
   answers:
     category: a cold drink
     taste: sweet and fizzy

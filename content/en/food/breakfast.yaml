@@ -34,7 +34,7 @@ toast:
   rhyme: coast
   describe: A slice of bread, heated until brown and crisp.
   sentence: It pops up, ready for butter.
-  phrase: Raise your glass and propose a…
+  phrase: Eggs and a slice of buttered…
   answers:
     material: sliced bread
     feel: warm and crisp

@@ -47,7 +47,7 @@ pie:
   rhyme: sky
   describe: A round dessert with fruit baked inside a crust.
   sentence: You serve a warm slice with ice cream.
-  phrase: As American as apple…
+  phrase: A warm slice of cherry…
   answers:
     category: a dessert
     shape: round

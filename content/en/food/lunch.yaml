@@ -48,7 +48,7 @@ sandwich:
   nearRhyme: spinach
   describe: Two slices of bread with a filling between them.
   sentence: You pack one in your lunch bag.
-  phrase: A peanut butter and jelly…
+  phrase: A ham and cheese…
   answers:
     parts: bread and filling
     when: at lunch

@@ -50,7 +50,7 @@ sink:
   rhyme: pink
   describe: A bowl with a faucet, where you wash your hands.
   sentence: You lean over it to brush your teeth.
-  phrase: They packed everything but the kitchen…
+  phrase: Wash your hands in the…
   answers:
     function: washing your hands
     location: in the bathroom

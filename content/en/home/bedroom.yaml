@@ -121,7 +121,7 @@ hanger:
   nearRhyme: anger
   describe: A frame with a hook that holds a shirt in the closet.
   sentence: The dry cleaner sends your suit home on one.
-  phrase: Put the shirt on a wire…
+  phrase: Put the shirt on a wooden coat…
   answers:
     function: holding up shirts
     location: in the closet

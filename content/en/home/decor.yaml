@@ -64,7 +64,7 @@ curtains:
   nearRhyme: certain
   describe: A pair of cloth panels that cover a window.
   sentence: You pull them apart to let in the morning sun.
-  phrase: Her kitchen window has white lace…
+  phrase: Let the sun in. Draw back the…
   answers:
     function: blocking light
     location: at the window
@@ -94,7 +94,7 @@ frame:
   rhyme: name
   describe: A border that holds a photo or painting.
   sentence: You buy one to show off your diploma.
-  phrase: Put the photo in a silver…
+  phrase: Put the photo in a gold…
   answers:
     function: holding a photo
     location: on the wall

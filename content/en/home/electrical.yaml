@@ -93,7 +93,7 @@ fan:
   rhyme: pan
   describe: Its spinning blades blow air to cool you.
   sentence: You point it at the bed on hot nights.
-  phrase: For a breeze, turn on the ceiling…
+  phrase: For a breeze, turn on the electric…
   answers:
     function: keeping cool
     action: blows air

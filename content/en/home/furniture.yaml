@@ -65,7 +65,7 @@ stool:
   rhyme: pool
   describe: Just a small round seat on tall legs.
   sentence: You perch on one at the diner counter.
-  phrase: The milkmaid sat on a three-legged…
+  phrase: He sat on a tall bar…
   answers:
     category: furniture
     function: sitting on
@@ -181,7 +181,7 @@ cabinet:
   lastSound: t
   describe: Kitchen storage with doors, where you keep the dishes.
   sentence: It hangs on the wall above the counter.
-  phrase: The aspirin is in the medicine…
+  phrase: The dishes are in the kitchen…
   answers:
     function: storing dishes
     location: in the kitchen

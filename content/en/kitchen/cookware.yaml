@@ -52,7 +52,7 @@ lid:
   rhyme: kid
   describe: The top that goes on a pot or a jar.
   sentence: Steam rushes out when you lift it.
-  phrase: Open the jar by unscrewing the…
+  phrase: Let it simmer, and put on the…
   answers:
     function: keeping the heat in
     location: on top of a pot

@@ -50,7 +50,7 @@ mug:
   rhyme: rug
   describe: It is thick and heavy, and holds a big hot drink.
   sentence: You warm your hands around your favorite one.
-  phrase: Root beer comes in a frosty…
+  phrase: That's my favorite coffee…
   answers:
     function: holding hot drinks
     appearance: thick, with a big handle
@@ -65,7 +65,7 @@ glass:
   rhyme: pass
   describe: A clear, breakable thing that you drink water from.
   sentence: You raise it to make a toast.
-  phrase: Pour the wine into a…
+  phrase: Pour the milk into a tall…
   answers:
     function: holding cold drinks
     appearance: tall and clear

@@ -13,20 +13,6 @@ mountain:
     appearance: steep, with snow on top
     who: climbers and skiers
 
-volcano:
-  syllables: 3
-  firstSound: v
-  lastSound: oʊ
-  nearRhyme: tomato
-  describe: A mountain that erupts with lava.
-  sentence: It sends smoke and ash high into the sky.
-  phrase: Hot lava poured out of the…
-  answers:
-    category: a mountain
-    action: it erupts
-    goesWith: lava and ash
-    location: in Hawaii
-
 island:
   syllables: 2
   firstSound: aɪ

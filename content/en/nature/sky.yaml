@@ -26,20 +26,6 @@ moon:
     color: silvery white
     action: circles the earth
 
-star:
-  syllables: 1
-  firstSound: s
-  lastSound: r
-  rhyme: car
-  describe: A tiny point of light that twinkles at night.
-  sentence: You make a wish on the first one you see.
-  phrase: Twinkle, twinkle, little…
-  answers:
-    location: in the night sky
-    action: it twinkles
-    shape: five points
-    goesWith: making a wish
-
 earth:
   accepted: [world]
   syllables: 1

@@ -79,7 +79,7 @@ coins:
   rhyme: joins
   describe: Small, round pieces of metal money.
   sentence: They jingle in your pocket.
-  phrase: The pirate's chest held gold…
+  phrase: Nickels and dimes are…
   answers:
     function: buying things
     shape: round and flat

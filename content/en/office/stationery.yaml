@@ -107,7 +107,7 @@ tape:
   rhyme: grape
   describe: A clear adhesive strip that comes on a roll.
   sentence: You tear off a piece to wrap a gift.
-  phrase: Seal the box with packing…
+  phrase: Wrap the gift with paper and sticky…
   answers:
     function: wrapping gifts
     shape: a roll

@@ -90,7 +90,7 @@ stadium:
   nearRhyme: radium
   describe: A huge sports field ringed by thousands of seats.
   sentence: The crowd roars there on game day.
-  phrase: Baseball fans packed Yankee…
+  phrase: Fifty thousand fans packed the football…
   answers:
     happens: teams play big games
     size: holds thousands of people

@@ -6,14 +6,6 @@ sad:
   accepted: [unhappy]
   syllables: 1
 
-angry:
-  accepted: [mad]
-  syllables: 2
-
-surprised:
-  accepted: [shocked]
-  syllables: 2
-
 old:
   accepted: [elderly]
   syllables: 1

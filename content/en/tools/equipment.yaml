@@ -64,7 +64,7 @@ battery:
   rhyme: flattery
   describe: A small cell that stores power for gadgets.
   sentence: The smoke alarm chirps when it needs a new one.
-  phrase: The car has a dead…
+  phrase: The remote has a dead…
   answers:
     function: powering gadgets
     parts: plus and minus ends

@@ -19,7 +19,7 @@ screwdriver:
   nearRhyme: diver
   describe: A hand tool with a flat or Phillips tip.
   sentence: You twist it to tighten a loose hinge.
-  phrase: Hand me the Phillips head…
+  phrase: Hand me the flathead…
   answers:
     category: a tool
     function: tightening hinges
@@ -48,7 +48,7 @@ pliers:
   rhyme: dryers
   describe: A hinged tool with jaws, for gripping and bending wire.
   sentence: You squeeze them to pull out a bent staple.
-  phrase: Bend the wire with needle-nose…
+  phrase: Grip the wire with a pair of…
   answers:
     category: a tool
     function: gripping and bending

@@ -63,7 +63,7 @@ gear:
   rhyme: near
   describe: A toothed wheel that turns inside a machine.
   sentence: You pick a lower one to bike up a hill.
-  phrase: Shift the car into second…
+  phrase: That toothed wheel is a…
   answers:
     function: turning other wheels
     shape: round, with teeth

@@ -4,7 +4,7 @@ import { pleatedSkirt } from "../../props/costume";
 import { burst, musicNotes, ripples } from "../../props/marks";
 
 export function wave(): Part {
-  const man = person("tom", { face: "happy", top: "#5c8a5e" })
+  const man = person("tom", { face: "pleasant", top: "#5c8a5e" })
     .head(0, -4, 4)
     .arm("right", "-.42,1.48,.18", { grip: "spread", fingers: "-.25,1,0", palm: "0,0,1" });
   const sweep = [10, 170].map((way) => ripples(0.1, way + 12).at(man.joint("middle_01_r")));
@@ -20,7 +20,7 @@ function pointing(): Part {
 export { pointing as point };
 
 export function clap(): Part {
-  const woman = person("ruth", { face: "happy", outfit: "tee", top: "#a9c8e6" })
+  const woman = person("ruth", { face: "pleasant", outfit: "tee", top: "#a9c8e6" })
     .press("left", ".04,1.3,.36", "-1,.5,0", { fingers: ".15,.8,1" })
     .press("right", "-.05,1.35,.36", "1,-.3,.25", { fingers: "0,.8,1", grip: "spread" });
   const sound = [20, 160].map((way) => burst(0.1, way, 60, 3).at(-0.01, 1.37, 0.44));

@@ -188,7 +188,7 @@ export function fish(): Part {
 }
 
 export function juggle(): Part {
-  const man = person("sam", { face: "happy", top: "#e9dfc8" })
+  const man = person("sam", { face: "pleasant", top: "#e9dfc8" })
     .head(-18)
     .arm("left", ".3,1.22,.25", { grip: "relaxed", palm: "0,1,0" })
     .arm("right", "-.3,1.3,.25", { grip: "spread", palm: "0,1,0" });

@@ -1,5 +1,5 @@
 import { ball, cells, ease, mix, noise, type Part, part, type Point, random } from "../../kit";
-import { drawn, onCircle } from "../../props/assembly";
+import { drawn } from "../../props/assembly";
 import { glow, skyscape } from "../../props/scenery";
 
 export function sun(): Part {
@@ -33,20 +33,4 @@ export function moon(): Part {
     roughness: 1,
     specularIntensity: 0,
   }).seen({ around: 0, above: 0, sky: ["#00071f", "#000820"] });
-}
-
-export function star(): Part {
-  const far = drawn(
-    130,
-    () =>
-      `<circle cx="${random(0, 100)}" cy="${random(0, 100)}" r="${random(0.06, 0.2)}" fill="#fff" opacity="${random(0.2, 0.8)}"/>`
-  );
-  const corners = drawn(10, (index) => {
-    const { x, y } = onCircle(index % 2 ? 12.5 : 32, index / 10 - 0.25);
-    return `${50 + x},${52 + y} `;
-  });
-  return skyscape(
-    ["#0b1230", "#1d2f5e"],
-    `${far}${glow(50, 52, 52, "#8fa2d8")}<g fill="#ffe9a0"><polygon points="${corners}" stroke="#ffd75a" stroke-width="1.2" filter="url(#haze)"/><polygon points="${corners}"/></g>${glow(50, 52, 20, "#fffbe0")}`
-  );
 }

@@ -197,7 +197,7 @@ export function typewriter(): Part {
   );
   const letter =
     ground("#fbfaf4") +
-    ["Dear Mary,", "Thank you for your", "lovely letter."]
+    ["Dear friend,", "Thank you for your", "lovely letter."]
       .map(
         (line, index) =>
           `<text x="20" y="${45 + index * 22}" font-size="14" font-family="Liberation Mono" text-anchor="start">${line}</text>`

@@ -24,7 +24,11 @@ function faces(left: Person, right: Person, meant: Side): Part {
 
 const moods = (meant: Side): Part =>
   faces(
-    person("ann", { face: "happy", top: "#e2a826", hair: "longHair" }),
+    person("ann", {
+      face: { mouthSmile: 1.05, cheekSquint: 0.2, eyeSquint: 0.3 },
+      top: "#e2a826",
+      hair: "longHair",
+    }),
     person("ann", {
       face: { ...EXPRESSIONS.sad, mouthFrown: 1.5, browInnerUp: 1.5 },
       top: "#66778f",
@@ -43,29 +47,6 @@ const ages = (meant: Side): Part =>
   );
 export const young = (): Part => ages("left");
 export const old = (): Part => ages("right");
-
-export function angry(): Part {
-  const man = person("tom", {
-    face: { ...EXPRESSIONS.angry, browDown: 1.25, eyeWide: 0.9, noseSneer: 1, mouthFrown: 1 },
-    hair: "croppedHair",
-    tint: () => "#ffe2dc",
-  }).head(2, 0, 0);
-  return scene({ at: man.face("nose"), radius: 0.18, above: 3 }, man);
-}
-
-export function surprised(): Part {
-  const face = {
-    ...EXPRESSIONS.surprised,
-    browInnerUp: 1.8,
-    browOuterUp: 1.3,
-    jawOpen: 0.5,
-    mouthPucker: 0.35,
-    mouthRollLower: 0.35,
-    mouthSmile: 0.2,
-  };
-  const man = person("tom", { face, age: 35, hair: "croppedHair", top: "#5c8a5e" });
-  return scene({ at: man.face("nose"), radius: 0.18, above: 0 }, man);
-}
 
 export const tall = (): Part =>
   contrast(
