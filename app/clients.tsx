@@ -78,5 +78,5 @@ export default function Clients() {
 }
 
 const Buttons = styled.View`
-  min-width: 280px;
+  width: ${({ theme }) => (theme.layout.isRoomy ? "280px" : "100%")};
 `;

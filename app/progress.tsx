@@ -53,7 +53,7 @@ export default function ProgressRoute() {
             items={progress.words}
             itemHeight={92}
             columns={isRoomy ? 2 : 1}
-            renderItem={(record) => <WordProgress record={record} />}
+            renderItem={(record) => <WordProgress record={record} clientId={clientId} />}
           />
         );
       }}

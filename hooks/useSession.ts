@@ -1,13 +1,16 @@
 import { selectBuiltInsById, selectWordsById } from "../store/selectors";
 import { takeSteps } from "../store/sessionActions";
 import type { Session, Step, Trial } from "../therapy/session";
-import { fromSnapshot, type Word } from "../therapy/word";
+import { fromSnapshot, isFor, type Word } from "../therapy/word";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 /** Finds a trial's word. The Naming Test ignores customizations. */
-export function useWordFinder({ part, language }: Session): (trial: Trial) => Word {
+export function useWordFinder({ part, language, clientId }: Session): (trial: Trial) => Word {
   const words = useAppSelector(part === "test" ? selectBuiltInsById : selectWordsById);
-  return ({ wordId, text }) => words[wordId] ?? fromSnapshot(wordId, text, language);
+  return ({ wordId, text }) => {
+    const word = words[wordId];
+    return word && isFor(word, clientId) ? word : fromSnapshot(wordId, text, language);
+  };
 }
 
 /** Where the active session stands. `upcoming` is this word and the next. */

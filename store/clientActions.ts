@@ -1,5 +1,6 @@
 import type { ClientId } from "../therapy/client";
 import { clientRemoved } from "./clients";
+import { eraseSetAside } from "./persistence/records";
 import { selectActiveSession, selectOwnWordIds } from "./selectors";
 import { endActiveSession } from "./sessionActions";
 import { settingsChanged, wordsSwitched } from "./settings";
@@ -19,9 +20,10 @@ export const activateClient =
 /** The client stays listed until their files are gone, so that nothing is left behind unseen. */
 export const deleteClient =
   (id: string, keepWords: boolean): Thunk<Promise<void>> =>
-  (dispatch, getState, { archive, queue }) =>
+  (dispatch, getState, { archive, files, queue }) =>
     queue.add(`client ${id}`, async () => {
       await archive.erase(id);
+      await eraseSetAside(files, id);
       const ids = selectOwnWordIds(getState(), id);
       if (keepWords) {
         // Kept words are switched off, or one family's photos would turn up for everyone.

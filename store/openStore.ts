@@ -1,5 +1,5 @@
 import { configureStore } from "@reduxjs/toolkit";
-import { difference } from "es-toolkit";
+import { difference, noop } from "es-toolkit";
 import { type PersistConfig, type Persistor, persistReducer, persistStore } from "redux-persist";
 
 import type { Content } from "../device/content";
@@ -19,6 +19,7 @@ import { selectPhotosInUse } from "./selectors";
 import { recoverSessions } from "./sessionActions";
 import { settings } from "./settings";
 import { createReducer, type Services, type State } from "./state";
+import { sweepPhotos } from "./wordActions";
 
 /** Rejects, having written nothing, unless everything stored could be read. */
 export async function openStore(
@@ -75,5 +76,6 @@ export async function openStore(
   });
 
   store.dispatch(recoverSessions());
+  store.dispatch(sweepPhotos()).catch(noop);
   return { store, persistor, content };
 }

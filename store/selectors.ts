@@ -7,8 +7,9 @@ import { listWords } from "../therapy/search";
 import type { Session } from "../therapy/session";
 import { DEFAULT_SETUPS, type Setup, type SetupPart, VERBS_ONLY } from "../therapy/setup";
 import { fold } from "../therapy/text";
-import { customize, fromCustom, fromPack, type Word } from "../therapy/word";
+import { customize, fromCustom, fromPack, isFor, type Word } from "../therapy/word";
 import type { State } from "./state";
+import { NEW_WORD, newDraftId } from "./words";
 
 const NO_PLAN: Plan = { setups: {}, wordList: [] };
 
@@ -107,6 +108,16 @@ export const selectOwnWordIds = createSelector(
   [(state: State) => state.customWords, (_state: State, clientId: string) => clientId],
   (words, clientId) => Object.keys(words).filter((id) => words[id].ownerId === clientId)
 );
+
+/** The word whose editing this client left unfinished, as the editor's route names it. */
+export function selectUnfinishedWord(state: State, clientId: ClientId): string | undefined {
+  if (newDraftId(clientId) in state.drafts) {
+    return NEW_WORD;
+  }
+  return Object.keys(state.drafts).find(
+    (id) => selectWordsById(state)[id] && isFor(state.drafts[id], clientId)
+  );
+}
 
 export const selectPhotosInUse = createSelector(
   [

@@ -4,6 +4,7 @@ import { PHOTO_FOLDER, photoPath } from "../device/devices";
 import type { CustomWord } from "../therapy/word";
 import { toCustomization, type WordForm } from "../therapy/wordForm";
 import { newId } from "./ids";
+import { DAMAGED_FOLDER } from "./persistence/records";
 import { picturesMissed } from "./runtime";
 import { selectBuiltInsById, selectPhotosInUse } from "./selectors";
 import type { Thunk } from "./state";
@@ -50,4 +51,21 @@ export const findMissingPhotos =
   async (dispatch, getState, { files }) => {
     const inUse = selectPhotosInUse(getState());
     dispatch(picturesMissed(difference(inUse, await files.list(PHOTO_FOLDER))));
+  };
+
+/** At launch: removes any photo whose removal was cut short when the app was last closed. */
+export const sweepPhotos =
+  (): Thunk<Promise<void>> =>
+  async (_dispatch, getState, { files }) => {
+    const [photos, setAside] = await Promise.all(
+      [PHOTO_FOLDER, DAMAGED_FOLDER].map((folder) => files.list(folder))
+    );
+    // A record that was set aside may name any of them.
+    if (setAside.length === 0) {
+      await Promise.all(
+        difference(photos, selectPhotosInUse(getState())).map((name) =>
+          files.remove(photoPath(name))
+        )
+      );
+    }
   };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { type ClientId, clientKey } from "../therapy/client";
 import type { Customization, CustomWord } from "../therapy/word";
 import type { WordForm } from "../therapy/wordForm";
 import { clientRemoved } from "./clients";
@@ -41,6 +42,9 @@ export const customizations = createSlice({
 /** The editor's id for a word that has none yet. */
 export const NEW_WORD = "new";
 
+/** Each client has their own new word, so that nobody meets another family's photo. */
+export const newDraftId = (clientId: ClientId): string => `${NEW_WORD}-${clientKey(clientId)}`;
+
 /** The Word Editor's form, by word id. Android may close the app while the camera is open. */
 export const drafts = createSlice({
   name: "drafts",
@@ -60,7 +64,7 @@ export const drafts = createSlice({
       })
       .addCase(clientRemoved, (state, { payload }) => {
         Object.keys(state)
-          .filter((id) => state[id].ownerId === payload)
+          .filter((id) => id === newDraftId(payload) || state[id].ownerId === payload)
           .forEach((id) => delete state[id]);
       }),
 });

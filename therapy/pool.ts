@@ -5,7 +5,7 @@ import { drawByNeed, type WordRecords } from "./schedule";
 import { OPEN_SYLLABLES, type Setup, type SetupPart } from "./setup";
 import { fold } from "./text";
 import { type Language, type PromptId, SOUND_PROMPTS } from "./vocabulary";
-import type { Prompt, Word } from "./word";
+import { isFor, type Prompt, type Word } from "./word";
 
 /** Whose session it is, and which words the device has switched off. */
 export interface Audience {
@@ -28,7 +28,7 @@ export function isAvailable(word: Word, part: SetupPart, audience: Audience): bo
   return (
     audience.enabledOverrides[word.id] !== false &&
     word.language === audience.language &&
-    (!word.ownerId || word.ownerId === audience.clientId) &&
+    isFor(word, audience.clientId) &&
     word.parts.includes(part) &&
     (word.type === "noun" || part === "flashcards")
   );

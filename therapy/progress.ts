@@ -82,7 +82,7 @@ function helpOf(reports: Report[], level: CueLevel): CueHelp {
 export function progressOf(history: History, period: Period, now: Date): Progress {
   const since =
     period === "all" ? "" : startOfDay(subDays(now, PERIOD_DAYS[period] - 1)).toISOString();
-  const reports = history.reports.filter(({ startedAt }) => startedAt >= since);
+  const reports = history.reports.filter(({ lastActiveAt }) => lastActiveAt >= since);
   const therapy = reports.filter(({ part }) => part !== "test");
   const scored = therapy.filter((report) => report.scored > 0);
   const cues = CUE_LEVELS.map((level) => helpOf(scored, level));

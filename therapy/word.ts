@@ -114,7 +114,10 @@ function reword(
     prompts: PROMPTS.flatMap((id) => {
       const answer = answers?.[id];
       if (answer === undefined) {
-        return word.prompts.filter((prompt) => prompt.id === id);
+        const isRecounted = id === "syllables" && syllables !== word.syllables;
+        return word.prompts
+          .filter((prompt) => prompt.id === id)
+          .map((prompt) => (isRecounted ? { id, answer: String(syllables) } : prompt));
       }
       return answer ? { id, answer } : [];
     }),
@@ -154,3 +157,7 @@ export const cueOf = (word: Word, level: CueLevel): Cue | undefined =>
 
 export const pictureOf = ({ photo, image }: Pick<Word, "photo" | "image">): string =>
   photo || image || "";
+
+/** A client's own word is shown to nobody else. */
+export const isFor = ({ ownerId }: Pick<Word, "ownerId">, clientId: string | null): boolean =>
+  !ownerId || ownerId === clientId;

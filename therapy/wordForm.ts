@@ -109,38 +109,59 @@ export function toForm(word: Word): WordForm {
   };
 }
 
+type Sounds = Pick<WordForm, "cues" | "answers">;
+
 const SOUND_CUES = ["phrase", "firstSound"] as const;
 
+/** Takes out the phrase and sounds that came with `wording`, but none typed since. */
+function withoutSoundsOf(wording: Sounds, { cues, answers }: Sounds): Sounds {
+  const stale = pick(
+    cues,
+    SOUND_CUES.filter((kind) => cues[kind] === wording.cues[kind])
+  );
+  return {
+    cues: { ...cues, ...mapValues(stale, () => "") },
+    answers: omit(
+      answers,
+      SOUND_PROMPTS.filter((id) => answers[id] === wording.answers[id])
+    ),
+  };
+}
+
+function withSoundsOf(wording: Sounds, { cues, answers }: Sounds): Sounds {
+  return {
+    cues: {
+      ...cues,
+      ...pick(
+        wording.cues,
+        SOUND_CUES.filter((kind) => !cues[kind])
+      ),
+    },
+    answers: { ...pick(wording.answers, SOUND_PROMPTS), ...answers },
+  };
+}
+
 /**
- * What else changes when the word is retyped. The syllables are estimated anew. A built-in word's
- * sounds and phrase would mislead for another word, so they go, and come back if it does.
+ * What else changes when the word is retyped. The syllables are estimated anew. `wordings` are a
+ * built-in word's, as saved and as shipped: their phrase and sounds would mislead for another word,
+ * so they go when the text leaves them, and come back if it does.
  */
 export function afterRetyping(
   form: WordForm,
   text: string,
-  original?: Word
-): Pick<WordForm, "syllables" | "cues" | "answers"> {
-  const { cues, answers } = form;
+  wordings: WordForm[]
+): Partial<WordForm> {
   if (fold(text) === fold(form.text)) {
-    return { syllables: form.syllables, cues, answers };
+    return {};
   }
-  if (original && fold(text) === fold(original.text)) {
-    const builtIn = toForm(original);
-    return {
-      syllables: original.syllables,
-      cues: { ...cues, ...pick(builtIn.cues, SOUND_CUES) },
-      answers: { ...answers, ...pick(builtIn.answers, SOUND_PROMPTS) },
-    };
-  }
-  const syllables = Math.min(estimateSyllables(text), MOST_SYLLABLES);
-  if (original && fold(form.text) === fold(original.text)) {
-    return {
-      syllables,
-      cues: { ...cues, phrase: "", firstSound: "" },
-      answers: omit(answers, SOUND_PROMPTS),
-    };
-  }
-  return { syllables, cues, answers };
+  const [left, reached] = [form.text, text].map((typed) =>
+    wordings.find((wording) => fold(wording.text) === fold(typed))
+  );
+  const cleared = left ? withoutSoundsOf(left, form) : pick(form, ["cues", "answers"]);
+  return {
+    ...(reached ? withSoundsOf(reached, cleared) : cleared),
+    syllables: reached?.syllables ?? Math.min(estimateSyllables(text), MOST_SYLLABLES),
+  };
 }
 
 const changes = <Fields extends object>(before: Fields, after: Fields): Partial<Fields> =>

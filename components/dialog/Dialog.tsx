@@ -1,12 +1,14 @@
 import { inRange } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutRectangle, Modal, ScrollView } from "react-native";
+import { type LayoutRectangle, Modal, Platform, ScrollView } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import styled from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET } from "../../constants/theme";
-import { tapGate } from "../../therapy/tapGate";
+import { useAppSelector } from "../../hooks/useStore";
+import { type Place, tapGate } from "../../therapy/tapGate";
 import { Button, type ButtonLook } from "../button";
 import { Text } from "../text";
 
@@ -20,6 +22,12 @@ interface SheetProps {
 
 /** Covers the screen, without leaving it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
+  // An iOS Modal fails to open while the photo picker is closing, or to close under another.
+  if (Platform.OS === "ios") {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+    );
+  }
   return (
     <Modal
       transparent
@@ -34,6 +42,19 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
+/** The confirm button must not appear under the finger that opened the dialog. */
+function isOverButton(
+  finger: Place,
+  { x, y, width, height }: LayoutRectangle,
+  isLeft: boolean
+): boolean {
+  const start = isLeft ? x : x + width / 2;
+  return (
+    inRange(finger.x, start, start + width / 2) &&
+    Math.abs(finger.y - (y + height - PADDING - TARGET / 2)) < TARGET
+  );
+}
+
 interface Props extends SheetProps {
   body?: string;
   confirm: { label: string; icon: IconName; look?: ButtonLook; onTap: () => void };
@@ -44,13 +65,8 @@ export function Dialog({ title, body, confirm, cancelLabel, onClose, children }:
   const { t } = useTranslation();
   const [finger] = useState(tapGate.lastPlace);
   const [card, setCard] = useState<LayoutRectangle>();
-  // The confirm button must not appear under the finger that opened the dialog.
-  const isSwapped = Boolean(
-    finger &&
-    card &&
-    inRange(finger.x, card.x + card.width / 2, card.x + card.width + PADDING) &&
-    Math.abs(finger.y - (card.y + card.height - PADDING - TARGET / 2)) < TARGET
-  );
+  const prefersLeft = useAppSelector((state) => state.settings.hand === "left");
+  const isSwapped = Boolean(finger && card && isOverButton(finger, card, prefersLeft));
   return (
     <Sheet title={title} onClose={onClose}>
       <Scrim behavior="padding">
@@ -65,7 +81,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onClose, children }:
             {body ? <Text>{body}</Text> : null}
             {children}
           </ScrollView>
-          <Buttons $isSwapped={isSwapped}>
+          <Buttons $isConfirmLeft={prefersLeft !== isSwapped}>
             <Button
               grow={1}
               icon="close"
@@ -98,7 +114,7 @@ const Box = styled.View<{ $isPlaced: boolean }>`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const Buttons = styled.View<{ $isSwapped: boolean }>`
-  flex-direction: ${({ $isSwapped }) => ($isSwapped ? "row-reverse" : "row")};
+const Buttons = styled.View<{ $isConfirmLeft: boolean }>`
+  flex-direction: ${({ $isConfirmLeft }) => ($isConfirmLeft ? "row-reverse" : "row")};
   gap: 8px;
 `;

@@ -21,9 +21,18 @@ interface Props<Value> {
 export function Picker<Value extends string | number>(props: Props<Value>) {
   const [isOpen, setOpen] = useState(false);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
+  // VoiceOver reads the open dropdown as one element, so the trigger offers each option too.
+  const actions = Object.fromEntries(
+    props.options.map(({ label, value }) => [label, () => props.onChange(value)])
+  );
   return (
     <>
-      <Trigger label={`${props.label}: ${shown}`} expanded={isOpen} onTap={() => setOpen(true)}>
+      <Trigger
+        label={`${props.label}: ${shown}`}
+        expanded={isOpen}
+        actions={actions}
+        onTap={() => setOpen(true)}
+      >
         <Fill>
           <Text variant="label" tone="soft">
             {props.label}

@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { selectActiveSession, selectListSetup, selectPool } from "../../store/selectors";
+import {
+  selectActiveSession,
+  selectListSetup,
+  selectPool,
+  selectUnfinishedWord,
+} from "../../store/selectors";
 import { beginSession } from "../../store/sessionActions";
 import type { ClientId } from "../../therapy/client";
 import { Button } from "../button";
@@ -20,7 +25,7 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
     (state) => selectPool(state, clientId, "practice", setup).length > 0
   );
   const paused = useAppSelector((state) => selectActiveSession(state)?.part);
-  const draftId = useAppSelector((state) => Object.keys(state.drafts).at(0));
+  const draftId = useAppSelector((state) => selectUnfinishedWord(state, clientId));
 
   async function startList(): Promise<void> {
     await dispatch(beginSession("practice", setup));

@@ -61,6 +61,7 @@ export function Picture({ word, size, cover }: Props) {
         <Image
           source={source}
           accessibilityLabel=""
+          cachePolicy="memory"
           recyclingKey={name}
           loading="eager"
           draggable={false}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWordFinder } from "../../hooks/useSession";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { activateClient } from "../../store/clientActions";
 import { wordListToggled } from "../../store/plans";
 import { selectAudience } from "../../store/selectors";
 import { beginRepeat } from "../../store/sessionActions";
@@ -32,6 +33,7 @@ export function MissedWords({ session }: { session: Session }) {
   }
 
   function practice(): void {
+    dispatch(activateClient(clientId));
     dispatch(beginRepeat(session, missed));
     router.replace("/session/practice");
   }

@@ -20,6 +20,8 @@ export interface TapProps {
   checked?: boolean;
   expanded?: boolean;
   disabled?: boolean;
+  /** Other things that a screen reader can do here, by name. */
+  actions?: Record<string, () => void>;
 }
 
 const IS_BROWSER = Platform.OS === "web";
@@ -41,6 +43,7 @@ export function Tap({
   checked,
   expanded,
   disabled,
+  actions,
   style,
   children,
 }: TapProps & { style?: StyleProp<ViewStyle>; children: ReactNode }) {
@@ -92,6 +95,8 @@ export function Tap({
       aria-checked={checked}
       aria-expanded={expanded}
       disabled={disabled}
+      accessibilityActions={actions && Object.keys(actions).map((name) => ({ name, label: name }))}
+      onAccessibilityAction={({ nativeEvent }) => actions?.[nativeEvent.actionName]?.()}
       onPressIn={(event) => {
         pressedAt.current = placeOf(event);
       }}

@@ -62,6 +62,7 @@ export function Cropper({ photo, onUse, onClose }: Props) {
                   <Image
                     source={photo.uri}
                     accessibilityLabel={t("picture.label")}
+                    cachePolicy="memory"
                     contentFit="fill"
                     style={{
                       position: "absolute",

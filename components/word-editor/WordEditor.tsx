@@ -5,7 +5,7 @@ import { goBack, useLeaveGuard } from "../../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectBuiltInsById } from "../../store/selectors";
 import { changeDraft, saveWord } from "../../store/wordActions";
-import { draftClosed, NEW_WORD, wordRestored } from "../../store/words";
+import { draftClosed, newDraftId, wordRestored } from "../../store/words";
 import type { Word } from "../../therapy/word";
 import { blankForm, toForm, type WordForm, wordFormSchema } from "../../therapy/wordForm";
 import { Dialog } from "../dialog";
@@ -21,9 +21,10 @@ import { OwnerSection, PartsSection, WordSection } from "./WordSection";
 export function WordEditor({ word }: { word?: Word }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const id = word?.id ?? NEW_WORD;
-  const builtIn = useAppSelector((state) => selectBuiltInsById(state)[id]);
   const clientId = useAppSelector(selectActiveClientId);
+  const id = word?.id ?? newDraftId(clientId);
+  const builtIn = useAppSelector((state) => selectBuiltInsById(state)[id]);
+
   const draft = useAppSelector((state): WordForm | undefined => state.drafts[id]);
   const saved = word ? toForm(word) : blankForm(clientId);
   const form = draft ?? saved;
@@ -90,7 +91,7 @@ export function WordEditor({ word }: { word?: Word }) {
         first={
           <>
             <PhotoSection {...editing} image={builtIn?.image} />
-            <WordSection {...editing} builtIn={builtIn} />
+            <WordSection {...editing} builtIn={builtIn} saved={saved} />
             {!builtIn && <OwnerSection {...editing} />}
           </>
         }

@@ -12,6 +12,8 @@ import {
   afterRetyping,
   MOST_SYLLABLES,
   possibleParts,
+  toForm,
+  type WordForm,
   USUAL_CATEGORIES,
   WORD_LIMIT,
 } from "../../therapy/wordForm";
@@ -19,7 +21,13 @@ import { categoryOptions, Choices, Field, Notice, Picker, Problem, wordTypeOptio
 import { Card, Grid, Section } from "../layout";
 import type { Editing } from "./editing";
 
-export function WordSection({ form, onChange, problemOf, builtIn }: Editing & { builtIn?: Word }) {
+export function WordSection({
+  form,
+  onChange,
+  problemOf,
+  builtIn,
+  saved,
+}: Editing & { builtIn?: Word; saved: WordForm }) {
   const { t } = useTranslation();
   const typed = fold(form.text);
   const isRepeat = useAppSelector(
@@ -34,7 +42,9 @@ export function WordSection({ form, onChange, problemOf, builtIn }: Editing & { 
         value={form.text}
         autoCapitalize="none"
         error={problemOf("text", WORD_LIMIT)}
-        onChangeText={(text) => onChange({ text, ...afterRetyping(form, text, builtIn) })}
+        onChangeText={(text) =>
+          onChange({ text, ...afterRetyping(form, text, builtIn ? [saved, toForm(builtIn)] : []) })
+        }
       />
       {isRepeat && <Notice>{t("editor.repeats")}</Notice>}
       {builtIn && typed !== fold(builtIn.text) && <Notice>{t("editor.renamed")}</Notice>}

@@ -10,6 +10,7 @@ export function createPhoneAudio(): Audio {
   // One player for the life of the app: Android sticks after some forty unreleased ones.
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   player.shouldCorrectPitch = true;
+  let isSounding = false;
 
   return {
     async load({ key, pack, offset, length }) {
@@ -31,10 +32,16 @@ export function createPhoneAudio(): Audio {
       player.setPlaybackRate(rate, "high");
       player.play();
     },
-    stop: () => player.pause(),
+    stop() {
+      isSounding = false;
+      player.pause();
+    },
     onEnd(listener) {
-      player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
-        if (error || didJustFinish) {
+      player.addListener("playbackStatusUpdate", ({ error, didJustFinish, playing }) => {
+        // The system also pauses a clip, as when headphones are pulled out.
+        const wasCutOff = isSounding && !playing;
+        isSounding = playing;
+        if (error || didJustFinish || wasCutOff) {
           listener(error ? "failed" : "finished");
         }
       });

@@ -6,7 +6,7 @@ import {
   type ImagePickerResult,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { savedSide } from "../../therapy/crop";
 import type { Photo, Photos } from "../devices";
@@ -71,6 +71,10 @@ export const phonePhotos: Photos = {
     deleteCopy(uri);
     return bytes;
   },
-  release: ({ uri }) => deleteCopy(uri),
+  release({ uri }) {
+    deleteCopy(uri);
+    // iOS caches whatever `loadAsync` opens.
+    void Image.clearDiskCache();
+  },
   openSettings: () => void Linking.openSettings(),
 };

@@ -112,8 +112,9 @@ export const reports = {
     fraction: "{{correct}} of {{scored}}",
     tests: "Naming Test (non-standardized screening)",
     noTests: "No complete test in this period.",
-    words: "Recent tries at each word, neediest first",
-    wordsInReport: "Words, neediest first, with the cue needed on recent tries (latest last)",
+    words: "Last five tries at each word, neediest first",
+    wordsInReport:
+      "Words, neediest first, with the cue needed on the last five tries (latest last)",
     latest: "Latest: {{latest}}",
     learned: "Occasional review",
     moreWords_one: "And {{count}} more word",

@@ -32,7 +32,7 @@ it("opens everything stored in format 1", async () => {
     text: "damson",
     photo: "damson.jpg",
   });
-  expect(drafts.new.text).toBe("unfinished");
+  expect(drafts[`new-${id}`].text).toBe("unfinished");
   expect(selectActiveSession(app.state()).position).toBe(1);
 
   const { reports } = await app.act(loadHistory(id));

@@ -190,6 +190,7 @@ describe("deleting", () => {
   it("a client leaves nothing of theirs", async () => {
     const { stores, app, id } = await clinic();
     await app.act(beginSession("practice", DEFAULT_SETUPS.practice));
+    stores.contents.set(`damaged/1-sayable.plans.${id}`, "{half");
     await app.act(deleteClient(id, false));
     expect([...stores.values.keys(), ...stores.contents.keys()]).toEqual([
       "sayable.settings",
@@ -203,6 +204,13 @@ describe("deleting", () => {
     await app.act(deleteClient(id, true));
     expect(app.state().customWords[wordId].ownerId).toBeNull();
     expect(app.state().settings.enabledOverrides).toEqual({ [wordId]: false });
+  });
+
+  it("finishes removing a photo at the next launch, and keeps those in use", async () => {
+    const { stores, photo } = await clinic();
+    stores.contents.set("photos/left-behind.jpg", new Uint8Array([3]));
+    await launch(stores);
+    expect(await stores.files.list("photos")).toEqual([photo]);
   });
 
   it("a word removes its photo and takes it off every list", async () => {

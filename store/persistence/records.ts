@@ -30,6 +30,7 @@ export type Stores = Pick<Devices, "storage" | "files">;
 const PREFIX = "sayable.";
 const SETTINGS_KEY = `${PREFIX}settings`;
 const MIRROR_FOLDER = "records";
+export const DAMAGED_FOLDER = "damaged";
 
 export const recordKey = (slice: string, id: string): string => `${PREFIX}${slice}.${id}`;
 const mirrorPath = (key: string): string => `${MIRROR_FOLDER}/${key}`;
@@ -67,8 +68,17 @@ export async function writeRecord(
 export async function setAside(stores: Stores, keys: string[]): Promise<void> {
   for (const [key, stored] of await stores.storage.multiGet(keys)) {
     const copies = { stored, mirrored: await stores.files.read(mirrorPath(key)) };
-    await stores.files.write(`damaged/${Date.now()}-${key}`, JSON.stringify(copies));
+    await stores.files.write(`${DAMAGED_FOLDER}/${Date.now()}-${key}`, JSON.stringify(copies));
     await writeRecord(stores, key, undefined);
+  }
+}
+
+export async function eraseSetAside(files: Stores["files"], clientId: string): Promise<void> {
+  for (const name of await files.list(DAMAGED_FOLDER)) {
+    const path = `${DAMAGED_FOLDER}/${name}`;
+    if (`${name} ${await files.read(path)}`.includes(clientId)) {
+      await files.remove(path);
+    }
   }
 }
 

@@ -115,3 +115,35 @@ test("a confirm button never appears under the finger that opened it", async ({ 
     await app.tap("Cancel");
   }
 });
+
+test("one client never meets another's unfinished word or session", async ({ app, page }) => {
+  await seed(page, { caseload: { clients: 2, reportsEach: 0 }, activeClientId: "sample-1" });
+  await app.open("/words/new");
+  await app.field("Word").fill("Grandma");
+  await page.waitForTimeout(450);
+  await app.open();
+  await expect(app.control("Finish editing a word")).toBeVisible();
+  await app.tap(
+    "Naming Practice",
+    "Start",
+    "Not yet",
+    "End",
+    "Save",
+    "Clients",
+    "Sample client 2",
+    "Back"
+  );
+  await expect(app.control("Finish editing a word")).toBeHidden();
+
+  await app.tap(
+    "Reports",
+    /Change client$/,
+    "Sample client 1",
+    /^Naming Practice, /,
+    "Practice missed words"
+  );
+  await app.rest();
+  await app.open();
+  await expect(app.control("Resume Naming Practice")).toBeVisible();
+  await expect(app.text("Sample client 1")).toBeVisible();
+});

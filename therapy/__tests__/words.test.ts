@@ -25,7 +25,7 @@ describe("customizing a built-in word", () => {
   });
 
   it("clears the sounds, the phrase and the voice when the word itself changes", () => {
-    const word = customized({ text: "sofa", ...afterRetyping(form, "sofa", couch) });
+    const word = customized({ text: "sofa", ...afterRetyping(form, "sofa", [form]) });
     expect(word.cues.map(({ level, text, audio }) => [level, text, audio])).toEqual([
       [1, "cue 1", "cue-1"],
       [2, "cue 2", "cue-2"],
@@ -37,8 +37,24 @@ describe("customizing a built-in word", () => {
   });
 
   it("brings them back when a slip of the finger is undone", () => {
-    const slipped = { ...form, text: "couchx", ...afterRetyping(form, "couchx", couch) };
-    expect({ ...slipped, text: "couch", ...afterRetyping(slipped, "couch", couch) }).toEqual(form);
+    const slipped = { ...form, text: "couchx", ...afterRetyping(form, "couchx", [form]) };
+    expect({ ...slipped, text: "couch", ...afterRetyping(slipped, "couch", [form]) }).toEqual(form);
+  });
+
+  it("keeps a phrase just typed, and clears a saved one when the word changes again", () => {
+    const typed = { ...form, cues: { ...form.cues, phrase: "Sit on the…" } };
+    expect(afterRetyping(typed, "couchx", [form]).cues.phrase).toBe("Sit on the…");
+    const saved = { ...typed, text: "sofa" };
+    expect(afterRetyping(saved, "settee", [saved, form]).cues.phrase).toBe("");
+  });
+
+  it("never speaks the old number of syllables", () => {
+    const word = makeWord("fire", {
+      prompts: [{ id: "syllables", answer: "two beats", audio: "two" }],
+    });
+    expect(customize(word, { wording: { en: { syllables: 1 } } }).prompts).toEqual([
+      { id: "syllables", answer: "1" },
+    ]);
   });
 
   it("shares the photo between languages, and keeps the text to one", () => {

@@ -115,7 +115,7 @@ export function coins(): Part {
 }
 
 export function creditCard(): Part {
-  const design = `<linearGradient id="blue" y2="1"><stop stop-color="#2f6fc0"/><stop offset="1" stop-color="#172f66"/></linearGradient>${ground("url(#blue)")}<circle cx="330" cy="10" r="120" fill="#fff" opacity=".08"/><rect x="34" y="66" width="50" height="38" rx="7" fill="#e0bd62"/><path d="M34,79 h17 v12 h-17 M84,79 h-17 v12 h17 M51,66 v38 M67,66 v38" fill="none" stroke="#8a6c24"/><path d="M100,77 q5,8 0,16 M107,73 q7,12 0,24 M114,69 q9,16 0,32" fill="none" stroke="#fff" stroke-width="2.5"/>${lettering(170, 142, 28, "1234 5678 9012 3456", "#eef")}${lettering(175, 167, 15, "12/30", "#eef")}${lettering(92, 194, 18, "MEMBER SINCE 2019", "#eef")}`;
+  const design = `<linearGradient id="blue" y2="1"><stop stop-color="#2f6fc0"/><stop offset="1" stop-color="#172f66"/></linearGradient>${ground("url(#blue)")}<circle cx="330" cy="10" r="120" fill="#fff" opacity=".08"/><rect x="34" y="66" width="50" height="38" rx="7" fill="#e0bd62"/><path d="M34,79 h17 v12 h-17 M84,79 h-17 v12 h17 M51,66 v38 M67,66 v38" fill="none" stroke="#8a6c24"/><path d="M100,77 q5,8 0,16 M107,73 q7,12 0,24 M114,69 q9,16 0,32" fill="none" stroke="#fff" stroke-width="2.5"/>${lettering(170, 142, 28, "1234 5678 9012 3456", "#eef")}${lettering(175, 167, 15, "12/30", "#eef")}${lettering(92, 194, 18, "SINCE 2019", "#eef")}`;
   return lying(
     part(slab(roundedPath(0, 0, 3.4, 2.14, 0.17), 0.04), {
       print: svg(340, 214, design),
