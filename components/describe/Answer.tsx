@@ -8,10 +8,24 @@ import type { Voice } from "../../hooks/useVoice";
 import type { Prompt, Word } from "../../therapy/word";
 import { Button } from "../button";
 import { Row } from "../layout";
-import { Caption, SpokenCaption } from "../session";
+import { Caption, SpokenCaption, SpokenRow } from "../session";
+import { PROMPT_ICONS } from "../text";
 
-export const answerText = (t: TFunction, { answer, near }: Prompt): string =>
+const answerText = (t: TFunction, { answer, near }: Prompt): string =>
   near ? t("describe.nearRhyme", { answer }) : answer;
+
+export function AnswerRow({ prompt, voice }: Pick<Props, "prompt" | "voice">) {
+  const { t } = useTranslation();
+  return (
+    <SpokenRow
+      icon={PROMPT_ICONS[prompt.id]}
+      label={answerText(t, prompt)}
+      detail={t(`prompts.${prompt.id}`)}
+      clip={prompt.audio}
+      voice={voice}
+    />
+  );
+}
 
 interface Props {
   word: Word;

@@ -7,7 +7,7 @@ import type { Prompt, Word } from "../../therapy/word";
 import { Group } from "../layout";
 import { PictureSheet, SpokenRow } from "../session";
 import { PROMPT_ICONS } from "../text";
-import { answerText } from "./Answer";
+import { AnswerRow } from "./Answer";
 
 interface Props {
   word: Word;
@@ -33,14 +33,7 @@ export function Outline({ word, prompts, revealed, questionOf, onClose }: Props)
       {found.length > 0 && (
         <Group heading={t("describe.found")}>
           {found.map((prompt) => (
-            <SpokenRow
-              key={prompt.id}
-              icon={PROMPT_ICONS[prompt.id]}
-              label={answerText(t, prompt)}
-              detail={t(`prompts.${prompt.id}`)}
-              clip={prompt.audio}
-              voice={voice}
-            />
+            <AnswerRow key={prompt.id} prompt={prompt} voice={voice} />
           ))}
         </Group>
       )}

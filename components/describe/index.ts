@@ -1,2 +1,2 @@
-export { answerText } from "./Answer";
+export { AnswerRow } from "./Answer";
 export * from "./Describe";

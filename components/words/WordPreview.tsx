@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { usePrepared, useVoice } from "../../hooks/useVoice";
 import { isWordItself, type Word } from "../../therapy/word";
-import { answerText } from "../describe";
+import { AnswerRow } from "../describe";
 import { Group } from "../layout";
 import { PictureSheet, SpokenRow } from "../session";
-import { CUE_ICONS, PROMPT_ICONS } from "../text";
+import { CUE_ICONS } from "../text";
 
 export function WordPreview({ word, onClose }: { word: Word; onClose: () => void }) {
   const { t } = useTranslation();
@@ -45,14 +45,7 @@ export function WordPreview({ word, onClose }: { word: Word; onClose: () => void
       {word.prompts.length > 0 && (
         <Group heading={t("editor.prompts")}>
           {word.prompts.map((prompt) => (
-            <SpokenRow
-              key={prompt.id}
-              icon={PROMPT_ICONS[prompt.id]}
-              label={answerText(t, prompt)}
-              detail={t(`prompts.${prompt.id}`)}
-              clip={prompt.audio}
-              voice={voice}
-            />
+            <AnswerRow key={prompt.id} prompt={prompt} voice={voice} />
           ))}
         </Group>
       )}

@@ -245,12 +245,6 @@ n_squirrel:
     license: CC-BY-SA-4.0,
     source: "https://commons.wikimedia.org/wiki/File:%D0%91%D1%96%D0%BB%D0%BA%D0%B0_%D0%BD%D0%B0_%D0%B4%D0%B5%D1%80%D0%B5%D0%B2%D1%96_%D0%B2_%D0%B4%D0%B5%D0%BD%D0%B4%D1%80%D0%BE%D0%BF%D0%B0%D1%80%D0%BA%D1%83_%D0%9E%D0%BB%D0%B5%D0%BA%D1%81%D0%B0%D0%BD%D0%B4%D1%80%D1%96%D1%8F.jpg",
   }
-n_sunset:
-  {
-    author: "Aitzol Berasategi",
-    license: CC-BY-4.0,
-    source: "Debian package lomiri-wallpapers-16.04, sunset_by_Aitzol_Berasategi.jpg",
-  }
 n_swan:
   {
     author: "Charles J. Sharp",

@@ -30,14 +30,6 @@ wash:
   text: washing
   syllables: 2
 
-shave:
-  text: shaving
-  syllables: 2
-
-comb:
-  text: combing
-  syllables: 2
-
 brush:
   text: brushing
   syllables: 2

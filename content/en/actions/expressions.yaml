@@ -16,10 +16,6 @@ wink:
   text: winking
   syllables: 2
 
-yawn:
-  text: yawning
-  syllables: 2
-
 sneeze:
   text: sneezing
   syllables: 2

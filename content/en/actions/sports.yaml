@@ -3,10 +3,6 @@ throw:
   accepted: [pitching]
   syllables: 2
 
-catch:
-  text: catching
-  syllables: 2
-
 kick:
   text: kicking
   syllables: 2

@@ -69,21 +69,6 @@ taco:
     shape: folded in half
     goesWith: salsa
 
-burrito:
-  accepted: [wrap]
-  syllables: 3
-  firstSound: b
-  lastSound: oʊ
-  rhyme: mosquito
-  describe: A big, soft tortilla rolled around beans, rice and meat.
-  sentence: You peel back the foil as you eat it.
-  phrase: Roll up a bean and cheese…
-  answers:
-    source: Mexico
-    parts: tortilla, beans and rice
-    shape: a thick roll
-    goesWith: salsa
-
 french-fries:
   accepted: [fries]
   syllables: 2

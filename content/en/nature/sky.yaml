@@ -40,18 +40,3 @@ earth:
     shape: round
     parts: land and oceans
     action: circles the sun
-
-sunset:
-  accepted: [sundown]
-  syllables: 2
-  firstSound: s
-  lastSound: t
-  nearRhyme: upset
-  describe: The colorful sky at the very end of the day.
-  sentence: Couples watch it from the beach in the evening.
-  phrase: The cowboy rode off into the…
-  answers:
-    color: orange and gold
-    location: in the west
-    goesWith: the evening
-    action: ends the day

@@ -4,6 +4,7 @@ export type Expression = Record<string, number>;
 export const EXPRESSIONS = {
   neutral: {},
   pleasant: { mouthSmile: 0.55, cheekSquint: 0.25, browInnerUp: 0.25 },
+  smiling: { mouthSmile: 1.1, eyeWide: 0.2, browInnerUp: 0.4 },
   absorbed: { mouthSmile: 0.3, eyeLookDown: 0.45, browInnerUp: 0.15 },
   happy: {
     mouthSmile: 1,
@@ -22,7 +23,6 @@ export const EXPRESSIONS = {
     browInnerUp: 0.5,
   },
   sad: { mouthFrown: 1.1, mouthShrugLower: 0.6, browInnerUp: 1.2, browDown: 0.35, eyeBlink: 0.25 },
-  angry: { browDown: 1.1, noseSneer: 0.6, eyeWide: 0.4, mouthFrown: 0.7, mouthPress: 0.6 },
   surprised: { eyeWide: 1, browInnerUp: 1, browOuterUp: 1, jawOpen: 0.45 },
   straining: { browDown: 0.9, eyeSquint: 0.7, mouthPress: 0.7, mouthStretch: 0.5 },
   asleep: { eyeBlink: 1, mouthSmile: 0.25 },

@@ -2,7 +2,6 @@ import {
   ball,
   glazed,
   group,
-  leather,
   matte,
   metal,
   type Part,
@@ -37,35 +36,6 @@ function throwing(): Part {
   );
 }
 export { throwing as throw };
-
-function catching(): Part {
-  const woman = person("ann", {
-    top: plain("#2f8f8c"),
-    face: { eyeWide: 0.6, browInnerUp: 0.6, mouthSmile: 0.6 },
-    outfit: "tee",
-  })
-    .trunk({ lean: 4, sway: -8 })
-    .head(-14, 30)
-    .arm("left", ".36,1.6,.26", { grip: "flat", fingers: ".1,1,0", palm: "0,0,1" })
-    .arm("right", ".02,1.32,.3", { grip: "spread", palm: "1,.5,.5" });
-  const hide = leather("#a5622b", 200);
-  const fingers = [-38, -14, 6, 26, 62].map((degrees) =>
-    rods("0,0,0 0,.1,-.005 0,.16,.04", 0.027, hide).turn(0, 0, degrees)
-  );
-  const mitt = group(
-    fingers,
-    part(ball(0.095, 0.1, 0.032), hide).at(0, 0.03),
-    rods("-.14,.075,.05 -.07,.145,.06 .04,.155,.06 .1,.125,.06", 0.006, matte("#4a2a12"))
-  );
-  return scene(
-    { from: 1.15 },
-    woman,
-    mitt.turn(0, 20, -8).at(0.37, 1.66, 0.29),
-    baseball().fit(0.085).at(0.5, 1.76, 0.45),
-    trail(0.17, 38).at(0.55, 1.845, 0.45)
-  );
-}
-export { catching as catch };
 
 export function kick(): Part {
   const man = person("sam", { top: plain("#c4432f"), hem: 0.62, bottom: "#eceae4" })

@@ -1,5 +1,5 @@
-import { chrome, ease, glazed, lathe, type Part, part } from "../../kit";
-import { person, plain, scene, spot } from "../../people";
+import { chrome, glazed, lathe, type Part, part } from "../../kit";
+import { person, plain, scene } from "../../people";
 import { rods } from "../../props/assembly";
 import {
   AT_COUNTER,
@@ -14,7 +14,6 @@ import {
   WATER,
 } from "../../props/staging";
 import { toothbrush } from "../care/dental";
-import { comb as pocketComb, razor } from "../care/grooming";
 import { milk } from "../drinks/everyday";
 import { bread } from "../food/bakery";
 import { banana, pineapple } from "../food/tropical";
@@ -38,52 +37,6 @@ export function wash(): Part {
     rods("0,1.04,.7 0,1.38,.7 0,1.38,.48 0,1.33,.48; 0,1.12,.7 -.08,1.15,.7", 0.014, chrome, 0.09),
     rods("0,1.33,.48 0,1.06,.48", 0.009, WATER),
     specks(260, 0.007, ".05,.04,.06", FOAM).at(-0.02, 1.22, 0.42)
-  );
-}
-
-export function shave(): Part {
-  const man = person("sam", {
-    face: { mouthRollUpper: 0.3, browInnerUp: 0.3 },
-    top: "#5d89b3",
-  }).head(-8, 10);
-  const foam = man.coating(
-    ({ x, y, z }) => {
-      const beard = ease(y, -0.04, -0.056) * ease(y, -0.145, -0.125) * ease(z, -0.08, -0.06);
-      const lips = ease(Math.hypot(x / 2.2, y + 0.069), 0.017, 0.011);
-      const shaved = ease(x, -0.04, -0.048) * ease(y, -0.078, -0.07);
-      return beard * (1 - lips) * (1 - shaved) * 0.007 - 0.002;
-    },
-    { ...FOAM, grain: { scale: 120, relief: 0.6 } }
-  );
-  const [blade, hand] = [
-    man.face("mouth", "-.062,-.005,-.04"),
-    man.face("mouth", "-.115,-.085,-.02"),
-  ];
-  man.arm("right", hand, { by: "pinch", grip: "pinch", palm: "1,0,.2", fingers: ".4,1,.2" });
-  return scene(
-    { around: -18, from: 1.36 },
-    man,
-    foam,
-    laid(borrowed(razor(), 0.04, "1.5,0,0"), blade, towards(hand, blade), "1,0,.8")
-  );
-}
-
-export function comb(): Part {
-  const woman = person("ann", {
-    top: plain("#2f8f8c"),
-    hair: "longHair",
-    hairColor: "#d2ac6c",
-    outfit: "tee",
-  }).head(0, 8, -4);
-  const [teeth, hand] = [
-    woman.face("rightEar", "-.012,.03,.01"),
-    woman.face("rightEar", "-.085,.045,-.06"),
-  ];
-  woman.arm("right", hand, { by: "pinch", grip: "pinch", elbow: "-1,-.7,0", palm: "1,0,.8" });
-  return scene(
-    { around: -35, from: 1.3 },
-    woman,
-    laid(borrowed(pocketComb(), 0.05), spot(teeth, "-.02,0,0"), towards(hand, teeth), "-.3,1,0")
   );
 }
 

@@ -17,11 +17,8 @@ import { EXPRESSIONS, frontOf, person, scene, spot } from "../../people";
 import { burst } from "../../props/marks";
 
 export function smile(): Part {
-  const woman = person("ann", {
-    face: { mouthSmile: 1.05, cheekSquint: 0.2, eyeSquint: 0.3, browOuterUp: 0.3 },
-    hair: "longHair",
-  }).head(-10, -6, 5);
-  return scene({ around: -10, at: woman.face("nose"), radius: 0.18 }, woman);
+  const woman = person("mei", { face: "smiling" }).head(-5, -8, 4);
+  return scene({ around: -10, at: woman.face("nose"), radius: 0.2 }, woman);
 }
 
 export function laugh(): Part {
@@ -38,10 +35,10 @@ export function cry(): Part {
     face: { ...EXPRESSIONS.sad, eyeBlink: 0.75, cheekSquint: 0.6, mouthStretch: 0.5, jawOpen: 0.1 },
     hair: "longHair",
     top: "#7d8fb3",
-    tint: (at) => mix("#fff", "#ffe2de", ease(at.distanceTo(point(0, -0.025, 0.03)), 0.065, 0.02)),
+    tint: (at) => mix("#fff", "#fff3f1", ease(at.distanceTo(point(0, -0.025, 0.03)), 0.065, 0.02)),
   });
   const model = woman.model();
-  const water = { ...glazed("#9fd2f2"), opacity: 0.85 };
+  const water = { ...glazed("#d5ecfa"), opacity: 0.6 };
   const tears = [
     [0.034, 0.06],
     [-0.032, 0.045],
@@ -84,21 +81,6 @@ export function wink(): Part {
     eyes: "blue",
   }).head(-4, 0, -7);
   return scene({ at: man.face("nose", "0,.015,0"), radius: 0.16 }, man);
-}
-
-export function yawn(): Part {
-  const man = person("ken", {
-    face: { jawOpen: 1, eyeBlink: 1, browInnerUp: 0.8, noseSneer: 0.3 },
-    outfit: "looseShirt",
-    top: "#9db9dc",
-  })
-    .head(-12, 0, -5)
-    .arm("left", ".3,1.76,-.02", { grip: "fist", elbow: "1,0,0", palm: "0,0,1" });
-  man.press("right", man.face("mouth", "-.085,-.055,.06"), "0,0,-1", {
-    fingers: "1,.55,0",
-    grip: "relaxed",
-  });
-  return scene({ around: 14, from: 1.28 }, man);
 }
 
 export function sneeze(): Part {

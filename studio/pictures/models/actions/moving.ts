@@ -134,7 +134,7 @@ export function sleep(): Part {
     .legs(".1,.5,.8", { pitch: 0, knee: "0,1,0" })
     .arms(".2,.54,0");
   const duvet = sheet((across, along) => {
-    const at = point((across - 0.5) * 1.1, 0, 1.1 - along * 1.5);
+    const at = point((across - 0.5) * 1.1, 0, 1.1 - along * 1.34);
     const aside = Math.abs(at.x);
     return at.setY(
       0.36 + 0.19 * ease(aside, 0.56, 0.46) + 0.22 * ease(aside, 0.46, 0.08) + noise(at, 6) * 0.014

@@ -3,7 +3,7 @@ import { person, pointedOut } from "../../people";
 
 export function eye(): Part {
   const woman = person("ann", { face: { eyeWide: 0.3 }, detail: 2 });
-  return pointedOut(woman, woman.face("eyes", "-.038,-.002,.014"), 230, {
+  return pointedOut(woman, woman.face("eyes", "-.044,-.007,.014"), 230, {
     at: woman.face("eyes", "-.032,-.003,.012"),
     radius: 0.034,
     around: -8,
@@ -41,7 +41,7 @@ export function mouth(): Part {
 
 export function teeth(): Part {
   const man = person("sam", {
-    face: { mouthSmile: 1, mouthUpperUp: 0.7, mouthLowerDown: 1.5, jawOpen: 0.12 },
+    face: { mouthSmile: 1, mouthUpperUp: 0.55, mouthLowerDown: 1.1, jawOpen: 0.1 },
     detail: 2,
   }).head(-18);
   return pointedOut(man, man.face("mouth", "-.006,.001,-.008"), 225, {

@@ -3,7 +3,6 @@ import {
   ease,
   glazed,
   group,
-  lathe,
   matte,
   mix,
   noise,
@@ -21,8 +20,8 @@ import {
 } from "../../kit";
 import { arranged, block, fromAxis, heap, polar, pool, wedge } from "../../props/foodShapes";
 import { baked, organic, sauce } from "../../props/foodSurfaces";
-import { BLUE_CHINA, onBoard, onPlate } from "../../props/serving";
-import { chunk, groundBeef, kidneyShape, riceGrain, shred } from "../../props/toppings";
+import { onBoard } from "../../props/serving";
+import { chunk, groundBeef, riceGrain, shred } from "../../props/toppings";
 
 export function pizza(): Part {
   const melted: Surface = {
@@ -103,41 +102,6 @@ export function taco(): Part {
   )
     .turn(14)
     .seen({ around: 32, above: 22 });
-}
-
-export function burrito(): Part {
-  const tortilla: Surface = {
-    ...organic("#f3dfb0", "#e8cb90", 0.65, 0.03),
-    grain: { scale: 4.5, color: "#9c5a1e", cover: 0.2, relief: 0.2 },
-  };
-  const fillings = [
-    groundBeef,
-    groundBeef,
-    () => chunk(0.18, "#dc3018"),
-    () => chunk(0.18, "#7db535"),
-    () => chunk(0.12, "#f9c226"),
-    () => part(kidneyShape(10), sauce("#35160f")).size(0.12),
-  ];
-  const flap = sheet(
-    (across, along) =>
-      polar(0.73 + across * 0.06, across * (1.3 + along * 1.3) + 1.6, -along * 1.9),
-    30
-  );
-  const half = (): Part =>
-    group(
-      part(lathe("0,-2.5 .5,-2.42 .72,-2 .74,-1 .73,-.1 .7,.02 .66,-.05 0,-.12", 80), tortilla),
-      part(flap, tortilla),
-      heap(52, 0.6, 0.08, () => pick(fillings)()),
-      heap(70, 0.6, 0.08, riceGrain, 30).at(0, 0.06)
-    ).turn(90);
-  return onPlate(
-    2.05,
-    group(
-      half().turn(0, -14).at(-0.85, 0.76, 1.05),
-      half().turn(-8).turn(0, 4).at(0.75, 1.02, 1.2)
-    ),
-    BLUE_CHINA
-  ).seen({ around: 38, above: 34 });
 }
 
 export function frenchFries(): Part {

@@ -24,15 +24,10 @@ function faces(left: Person, right: Person, meant: Side): Part {
 
 const moods = (meant: Side): Part =>
   faces(
-    person("ann", {
-      face: { mouthSmile: 1.05, cheekSquint: 0.2, eyeSquint: 0.3 },
-      top: "#e2a826",
-      hair: "longHair",
-    }),
-    person("ann", {
-      face: { ...EXPRESSIONS.sad, mouthFrown: 1.5, browInnerUp: 1.5 },
+    person("mei", { face: "smiling", top: "#e2a826" }),
+    person("mei", {
+      face: { ...EXPRESSIONS.sad, mouthFrown: 1.4, browInnerUp: 1.5 },
       top: "#66778f",
-      hair: "longHair",
     }),
     meant
   );
@@ -42,7 +37,12 @@ export const sad = (): Part => moods("right");
 const ages = (meant: Side): Part =>
   faces(
     person("tom", { age: 25, face: "pleasant", outfit: "tee" }),
-    person("walter", { age: 90, face: "pleasant", hairColor: "#e4e2de" }),
+    person("walter", {
+      age: 80,
+      eyes: "brown",
+      face: { ...EXPRESSIONS.pleasant, browOuterUp: 0.6 },
+      hairColor: "#e4e2de",
+    }),
     meant
   );
 export const young = (): Part => ages("left");
