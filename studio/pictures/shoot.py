@@ -82,12 +82,12 @@ def finish(mesh: Any) -> None:
                 tree, "MixRGB", {0: amount, 1: color, 2: list(grain["color"])}
             ).outputs[0]
         if "relief" in grain:
-            relief = {
+            relief: dict[str | int, Any] = {
                 "Height": noise,
                 "Strength": grain["relief"],
                 "Distance": 1 / max(grain["scale"]),
             }
-            tree.links.new(add_node(tree, "Bump", {**relief}).outputs[0], shader["Normal"])
+            tree.links.new(add_node(tree, "Bump", relief).outputs[0], shader["Normal"])
     tree.links.new(color, shader["Base Color"])
     material.cycles.emission_sampling = "NONE"
     # Light must reach whatever stands inside glass.

@@ -181,7 +181,7 @@ cabinet:
   lastSound: t
   describe: Kitchen storage with doors, where you keep the dishes.
   sentence: It hangs on the wall above the counter.
-  phrase: The dishes are in the kitchen…
+  phrase: Put the clean plates in the upper…
   answers:
     function: storing dishes
     location: in the kitchen

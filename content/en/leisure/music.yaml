@@ -66,7 +66,7 @@ trumpet:
   rhyme: dump it
   describe: A brass instrument with three valves and a bright sound.
   sentence: It plays the high notes in a marching band.
-  phrase: At the funeral, taps sounded on a…
+  phrase: The jazz player blew his three-valved brass…
   answers:
     category: a musical instrument
     material: brass
