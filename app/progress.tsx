@@ -1,5 +1,5 @@
 import { Redirect } from "expo-router";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
@@ -20,6 +20,8 @@ export default function ProgressRoute() {
   const name = useClientName(clientId ?? null);
   const [period, setPeriod] = useState<Period>("all");
   const [now] = useState(() => new Date());
+  // The chart is painted first, and the words below it follow.
+  const isPainted = useDeferredValue(true, false);
   if (clientId === undefined) {
     return <Redirect href="/" />;
   }
@@ -50,7 +52,7 @@ export default function ProgressRoute() {
                 {progress.words.length > 0 && <Section heading={t("progress.words")} />}
               </Column>
             }
-            items={progress.words}
+            items={isPainted ? progress.words : []}
             itemHeight={92}
             columns={isRoomy ? 2 : 1}
             renderItem={(record) => <WordProgress record={record} clientId={clientId} />}

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { Platform } from "react-native";
 import styled from "styled-components/native";
 
 import { Screen, type ScreenProps, useMargin } from "./Screen";
@@ -69,6 +70,7 @@ export function ListScreen<Item extends { id: string | null }>({
           paddingRight: margin - ITEM_MARGIN,
           paddingBottom: 12,
         }}
+        {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
         {...paging.scrollProps}
       />
     </Screen>

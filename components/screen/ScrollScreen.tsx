@@ -24,6 +24,7 @@ export function ScrollScreen({ rewinds = 0, children, ...screen }: Props) {
       <ScrollView
         ref={scroller}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           gap: 20,
           paddingHorizontal: margin,

@@ -32,7 +32,7 @@ export function usePaging(scrollTo: (offset: number, animated: boolean) => void)
     },
     scrollProps: {
       scrollEventThrottle: 32,
-      keyboardShouldPersistTaps: "handled" as const,
+
       onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
         measure({ window: nativeEvent.layout.height }),
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
