@@ -1,13 +1,26 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { useIsFocused } from "expo-router";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
 import { Platform } from "react-native";
 import styled from "styled-components/native";
 
 import { Screen, type ScreenProps, useMargin } from "./Screen";
-import { usePaging } from "./usePaging";
+import { type Paging, usePaging } from "./usePaging";
 
 /** Half the space between two items. */
 const ITEM_MARGIN = 4;
+
+interface Listed {
+  id: string | null;
+}
 
 interface Props<Item> extends ScreenProps {
   items: Item[];
@@ -19,61 +32,72 @@ interface Props<Item> extends ScreenProps {
 }
 
 /** A screen for any number of items, of which only those in view are drawn. */
-export function ListScreen<Item extends { id: string | null }>({
+export function ListScreen<Item extends Listed>(props: Props<Item>) {
+  const listRef = useRef<LegendListRef>(null);
+  const paging = usePaging(
+    (offset, animated) => void listRef.current?.scrollToOffset({ offset, animated })
+  );
+  // A browser gives a covered screen no size, and the list would add rows for ever to fill it.
+  const isLaidOut = useIsFocused() || Platform.OS !== "web";
+  return (
+    <Screen paging={paging} {...props}>
+      {isLaidOut && <List listRef={listRef} paging={paging} {...props} />}
+    </Screen>
+  );
+}
+
+function List<Item extends Listed>({
+  listRef,
+  paging,
   items,
   renderItem,
   itemHeight,
   columns = 1,
   header,
   empty,
-  ...screen
-}: Props<Item>) {
-  const list = useRef<LegendListRef>(null);
-  const paging = usePaging(
-    (offset, animated) => void list.current?.scrollToOffset({ offset, animated })
-  );
+}: Props<Item> & { listRef: RefObject<LegendListRef | null>; paging: Paging }) {
+  const [startOffset] = useState(paging.lastOffset);
   const margin = useMargin();
   const measureContent = useEffectEvent(() =>
-    paging.measure({ content: list.current?.getState().contentLength ?? 0 })
+    paging.measure({ content: listRef.current?.getState().contentLength ?? 0 })
   );
   useEffect(() => {
     const stops = (["totalSize", "headerSize"] as const).map((size) =>
-      list.current?.getState().listen(size, () => queueMicrotask(measureContent))
+      listRef.current?.getState().listen(size, () => queueMicrotask(measureContent))
     );
     measureContent();
     return () => stops.forEach((stop) => stop?.());
-  }, []);
+  }, [listRef]);
 
   return (
-    <Screen paging={paging} {...screen}>
-      <LegendList
-        ref={list}
-        tabIndex={0}
-        data={items}
-        extraData={renderItem}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => <Cell>{renderItem(item)}</Cell>}
-        numColumns={columns}
-        estimatedItemSize={itemHeight + 2 * ITEM_MARGIN}
-        drawDistance={itemHeight}
-        recycleItems
-        maintainVisibleContentPosition={false}
-        ListHeaderComponent={
-          <Top>
-            {header}
-            {items.length === 0 && empty}
-          </Top>
-        }
-        style={{ flex: 1, minHeight: 0 }}
-        contentContainerStyle={{
-          paddingLeft: margin - ITEM_MARGIN,
-          paddingRight: margin - ITEM_MARGIN,
-          paddingBottom: 12,
-        }}
-        {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
-        {...paging.scrollProps}
-      />
-    </Screen>
+    <LegendList
+      ref={listRef}
+      initialScrollOffset={startOffset}
+      tabIndex={0}
+      data={items}
+      extraData={renderItem}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => <Cell>{renderItem(item)}</Cell>}
+      numColumns={columns}
+      estimatedItemSize={itemHeight + 2 * ITEM_MARGIN}
+      drawDistance={itemHeight}
+      recycleItems
+      maintainVisibleContentPosition={false}
+      ListHeaderComponent={
+        <Top>
+          {header}
+          {items.length === 0 && empty}
+        </Top>
+      }
+      style={{ flex: 1, minHeight: 0 }}
+      contentContainerStyle={{
+        paddingLeft: margin - ITEM_MARGIN,
+        paddingRight: margin - ITEM_MARGIN,
+        paddingBottom: 12,
+      }}
+      {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
+      {...paging.scrollProps}
+    />
   );
 }
 

@@ -24,6 +24,7 @@ export function usePaging(scrollTo: (offset: number, animated: boolean) => void)
     canGoUp,
     canGoDown,
     measure,
+    lastOffset: (): number => extent.current.offset,
     turn(direction: -1 | 1): void {
       const { offset, window, content } = extent.current;
       // Pages overlap by a control's height, so each control is whole on at least one of them.

@@ -171,3 +171,14 @@ test("a lost photo is flagged, and Reset undoes All off for built-in words only"
   await expect(app.control("Rex")).not.toBeChecked();
   await expect(page.getByRole("alert")).toContainText("Picture missing");
 });
+
+test("the list keeps its place, and shows the change, after a word is saved", async ({ app }) => {
+  await app.open("/words");
+  await app.tap("Page down");
+  await expect(app.control("Customize apple")).toBeInViewport();
+  await app.tap("Customize apple");
+  await app.field("Word").fill("apples");
+  await app.tap("Save");
+  await expect(app.control("Customize apples")).toBeInViewport();
+  await expect(app.field("Search words")).not.toBeInViewport();
+});
