@@ -72,14 +72,13 @@ export function CheckRow({
 }
 
 interface FoldProps extends RowText {
-  startsOpen?: boolean;
   /** Holds it open, as when there is an error inside. */
   pinned?: boolean;
   children: ReactNode;
 }
 
-export function Fold({ startsOpen = false, pinned = false, children, ...text }: FoldProps) {
-  const [isOpen, setOpen] = useState(startsOpen);
+export function Fold({ pinned = false, children, ...text }: FoldProps) {
+  const [isOpen, setOpen] = useState(false);
   if (pinned && !isOpen) {
     setOpen(true);
   }
