@@ -65,15 +65,15 @@ export function Picture({ word, size, cover }: Props) {
           recyclingKey={name}
           loading="eager"
           draggable={false}
-          style={{ flex: 1 }}
+          style={{ flex: 1, opacity: cover ? 0 : 1 }}
           onError={() => dispatch(picturesMissed([name]))}
         />
       ) : null}
       {standIn && (
         <StandIn>
-          <Icon name={standIn.icon} tone="soft" size={isLarge ? 64 : 28} />
+          <Icon name={standIn.icon} tone="accent" size={isLarge ? 64 : 28} />
           {isLarge && (
-            <Text tone="soft" centered>
+            <Text tone="accent" centered>
               {standIn.label}
             </Text>
           )}
@@ -93,5 +93,5 @@ const Frame = styled.View`
 const StandIn = styled(Centre)`
   gap: 8px;
   padding: 8px;
-  background-color: ${({ theme }) => theme.colors.tile};
+  background-color: ${({ theme }) => theme.colors.wash};
 `;

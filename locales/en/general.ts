@@ -81,7 +81,7 @@ export const general = {
     resetConfirm: "Reset",
   },
   trouble: {
-    unsaved: "Not saved yet. Keep Sayable open, and check that the device has free space.",
+    unsaved: "Not saved yet. Keep Sayable open, and free some space.",
     useHere: "Use it here",
     setAside: "Open the rest",
     unread: {
