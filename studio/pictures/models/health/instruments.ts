@@ -19,9 +19,9 @@ import {
   steel,
   times,
   tube,
-  TURN,
   turned,
 } from "../../kit";
+import { dialNumbers, dialTicks } from "../../props/dial";
 import {
   black,
   decal,
@@ -143,19 +143,8 @@ export function microscope(): Part {
 }
 
 export function scale(): Part {
-  const ticks = times(
-    70,
-    (index) =>
-      `<path d="M80,3 v${index % 5 ? 7 : 13}" stroke="#222" stroke-width="1.2" transform="rotate(${(index * 360) / 70} 80 80)"/>`
-  );
-  const numbers = times(7, (index) =>
-    lettering(
-      80 + 51 * Math.sin((index * TURN) / 7),
-      86 - 51 * Math.cos((index * TURN) / 7),
-      17,
-      index * 40
-    )
-  );
+  const ticks = dialTicks(80, 70, { inset: 3, short: 7, long: 13, width: 1.2 });
+  const numbers = dialNumbers(80, 7, { radius: 51, size: 17, step: 40 });
   const footprint = group(
     part(
       slab(
@@ -186,7 +175,7 @@ export function scale(): Part {
         decal(
           1.6,
           1.6,
-          `${[...ticks, ...numbers].join("")}${lettering(80, 110, 14, "lb")}<path d="M76,90 L80,14 L84,90 Z" fill="#d01c1c"/><circle cx="80" cy="80" r="6"/>`
+          `${ticks}${numbers}${lettering(80, 110, 14, "lb")}<path d="M76,90 L80,14 L84,90 Z" fill="#d01c1c"/><circle cx="80" cy="80" r="6"/>`
         ).at(0, 0, 0.104)
       ).at(0, 1.12, 0.25)
     ),
