@@ -61,6 +61,9 @@ export function eligibleWords(
   );
   const identity = (word: Word): string => `${word.type} ${fold(word.text)}`;
   const own = new Set(eligible.filter(({ source }) => source === "custom").map(identity));
+  if (own.size === 0) {
+    return eligible;
+  }
   return eligible.filter((word) => word.source === "custom" || !own.has(identity(word)));
 }
 

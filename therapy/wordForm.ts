@@ -1,4 +1,4 @@
-import { isEqual, mapValues, omit, pick, pickBy } from "es-toolkit";
+import { isEqual, mapValues, memoize, omit, pick, pickBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { ClientId } from "./client";
@@ -57,7 +57,7 @@ export function possibleParts({ type, answers }: Pick<WordForm, "type" | "answer
     : ["practice", "flashcards"];
 }
 
-export const wordFormSchema = (needsPhoto: boolean) =>
+export const wordFormSchema = memoize((needsPhoto: boolean) =>
   z
     .object({
       ...choices,
@@ -72,7 +72,8 @@ export const wordFormSchema = (needsPhoto: boolean) =>
       ...form,
       parts: possibleParts(form).filter((part) => form.parts.includes(part)),
     }))
-    .refine(({ parts }) => parts.length > 0, { path: ["parts"], error: "partRequired" });
+    .refine(({ parts }) => parts.length > 0, { path: ["parts"], error: "partRequired" })
+);
 
 function cueTexts(word?: Word): WordForm["cues"] {
   const entries = CUE_LEVELS.map((level) => {
