@@ -4,33 +4,26 @@ import {
   mix,
   noise,
   type Part,
-  part,
   type Point,
-  point,
   random,
-  sheet,
   type Surface,
   times,
 } from "../../kit";
 import { fromAxis, polar } from "../../props/foodShapes";
 import { coconutPalm } from "../../props/growth";
+import { terrain } from "../../props/outdoors";
 
-function terrain(size: number, height: (at: Point) => number, surface: Surface): Part {
-  const ground = sheet((across, along) => {
-    const at = point(across - 0.5, 0, 0.5 - along).multiplyScalar(size);
-    return at.setY(height(at));
-  }, 230);
-  return part(ground, { roughness: 0.9, specularIntensity: 0, ...surface });
-}
+const landform = (size: number, height: (at: Point) => number, surface: Surface): Part =>
+  terrain(size, size, height, { roughness: 0.9, specularIntensity: 0, ...surface }, 230);
 
 export function island(): Part {
   const shore = (at: Point): number => fromAxis(at) + noise(at, 0.7) * 0.45;
   const height = (at: Point): number => ease(shore(at), 1.8, 0) * 0.45 - 0.04;
-  const land = terrain(4.5, height, {
+  const land = landform(4.5, height, {
     color: (at) => mix("#f0dfb0", "#3f7a26", ease(shore(at) + noise(at, 6) * 0.15, 1.05, 0.95)),
     grain: { scale: 18, relief: 0.6 },
   });
-  const sea = terrain(9, () => 0, {
+  const sea = landform(9, () => 0, {
     color: (at) =>
       mix(
         mix("#4fd0cf", "#12609f", ease(shore(at), 1.5, 2.4)),
@@ -67,7 +60,7 @@ export function desert(): Part {
   const height = (at: Point): number =>
     Math.min(phase(at) / 0.62, (1 - phase(at)) / 0.38) ** 1.3 *
     (0.3 + Math.sin(at.x * 1.9 - at.z * 1.3) * 0.12);
-  const dunes = terrain(11, height, {
+  const dunes = landform(11, height, {
     color: (at) => mix("#e8bf80", "#b3824e", ease(phase(at), 0.59, 0.65) * ease(phase(at), 1, 0.8)),
     grain: { scale: [4, 4, 26], relief: 0.5 },
   });
