@@ -2,8 +2,9 @@ import path from "node:path";
 
 import type { Voice } from "../../content/bank";
 import { clipKey, type Line } from "../../content/lines";
-import { bank } from "./english";
+import { bankOf } from "./banks";
 
+const bank = bankOf("en");
 const line: Line = { kind: "sentence", text: "Tie it in a bow." };
 const key = clipKey(bank, line);
 const keyWith = (change: Partial<Voice>) =>
@@ -30,7 +31,7 @@ test("a respelling leaves the keys of other lines alone", () => {
 });
 
 test("a recording gives its line a key that follows the file's bytes", () => {
-  const recorded = [__filename, path.join(__dirname, "english.ts")].map((file) =>
+  const recorded = [__filename, path.join(__dirname, "banks.ts")].map((file) =>
     clipKey({ ...bank, recordings: new Map([[line.text, file]]) }, line)
   );
   expect(new Set([key, ...recorded]).size).toBe(3);

@@ -1,11 +1,16 @@
 import path from "node:path";
 
-import { groupBy } from "es-toolkit";
+import { groupBy, memoize } from "es-toolkit";
 
 import { type Entry, type Noun, readBank } from "../../content/bank";
+import type { Language } from "../../therapy/vocabulary";
 
-export const bank = readBank(path.join(__dirname, "../../content"), "en");
-export const nouns = bank.entries.filter((entry): entry is Noun => entry.type === "noun");
+export const CONTENT = path.join(__dirname, "../../content");
+
+/** Call it within a test, so that a broken file fails only the tests of its own language. */
+export const bankOf = memoize((language: Language) => readBank(CONTENT, language));
+export const nounsOf = (language: Language) =>
+  bankOf(language).entries.filter((entry): entry is Noun => entry.type === "noun");
 export const WRITTEN_CUES = ["describe", "sentence", "phrase"] as const;
 
 type Fault = string | false | undefined;

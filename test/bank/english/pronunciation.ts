@@ -1,9 +1,10 @@
 import { dictionary as published } from "cmu-pronouncing-dictionary";
 
-import { wordsOf } from "../../content/lines";
+import { wordsOf } from "../../../content/lines";
+import type { Reading } from "../languages/rules";
 
 /** ARPAbet phones. A vowel ends in its stress: 1 main, 2 lesser, 0 none. */
-export type Phones = string[];
+type Phones = string[];
 
 // oxfmt-ignore
 const SOUNDS: Record<string, string> = {
@@ -25,7 +26,7 @@ const dictionary: Record<string, string> = {
 };
 
 export const isVowel = (phone: string) => /\d$/.test(phone);
-export const soundOf = (phone: string) =>
+const soundOf = (phone: string) =>
   SOUNDS[phone] ?? SOUNDS[phone.replace(/\d/, "")] ?? phone.toLowerCase();
 
 const listed = (word: string): Phones[] =>
@@ -61,13 +62,13 @@ export const byEar = (phones: Phones) =>
     .replace(/AO(?! R)/g, "AA")
     .replaceAll("IY R", "IH R");
 
-/** The dictionary marks lesser stress unevenly, so an ending may start at either kind. */
-const endings = (text: string) =>
-  pronunciations(text).flatMap((phones) =>
-    [/1/, /[12]/].map((stress) =>
+export const readings = (text: string): Reading[] =>
+  pronunciations(text).map((phones) => ({
+    syllables: phones.filter(isVowel).length,
+    firstSound: soundOf(phones[0]),
+    lastSound: soundOf(phones[phones.length - 1]),
+    // The dictionary marks lesser stress unevenly, so an ending may start at either kind.
+    endings: [/1/, /[12]/].map((stress) =>
       byEar(phones.slice(phones.findLastIndex((phone) => stress.test(phone))))
-    )
-  );
-
-export const rhymes = (one: string, other: string) =>
-  endings(one).some((ending) => endings(other).includes(ending));
+    ),
+  }));
