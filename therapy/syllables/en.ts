@@ -1,6 +1,5 @@
-import { sumBy } from "es-toolkit";
-
-import { fold } from "./text";
+import { fold } from "../text";
+import { count } from "./count";
 
 /** Vowel groups that English does not sound: cake, gloves, walked, lovely, tongue, homework. */
 const SILENT = [
@@ -23,20 +22,9 @@ const EXTRA = [
   /(?:s|th)ms?$/,
 ];
 
-function estimateOne(word: string): number {
-  const matching = (rules: RegExp[]): number => rules.filter((rule) => rule.test(word)).length;
-  const groups = word.match(/[aeiouy]+/g)?.length ?? 0;
-  return Math.max(1, groups - matching(SILENT) + matching(EXTRA));
-}
-
-/** A first guess from the spelling, which the Word Editor lets the user correct. */
-export function estimateSyllables(text: string): number {
+export function en(written: string): number {
   // An accent marks an e that is sounded, as in café.
-  const words = fold(text.normalize("NFC").replace(/é/gi, "ay"))
-    .split(/[\s-]+/)
-    .filter(Boolean);
-  return Math.max(
-    1,
-    sumBy(words, (word) => estimateOne(word.replace(/[^a-z]/g, "")))
-  );
+  const word = fold(written.replace(/é/g, "ay"));
+  const matching = (rules: RegExp[]): number => rules.filter((rule) => rule.test(word)).length;
+  return count(word, /[aeiouy]+/g) - matching(SILENT) + matching(EXTRA);
 }
