@@ -5,17 +5,35 @@
 import { hash } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { parseArgs } from "node:util";
 
 import { groupBy, partition, sortBy } from "es-toolkit";
+import { z } from "zod";
 
 import { type Entry, readBank } from "../../content/bank";
+import { wordsOf } from "../../content/lines";
+import { areSameWord, plainLetters } from "../../test/bank/plurals";
+import { type Language, LANGUAGES } from "../../therapy/vocabulary";
 import { writeContactSheets } from "../pictures/contactSheet";
 import { CACHE, PICTURES } from "../pictures/paths";
 
 const KINDS = ["picture", "describe", "phrase"] as const;
 type Kind = (typeof KINDS)[number];
 
-const { entries } = readBank(join(import.meta.dirname, "../../content"), "en");
+const ARTICLES: Record<Language, RegExp> = {
+  en: /^(an?|the) /,
+  es: /^(el|la|l[oa]s|una?|un[oa]s) /,
+  pt: /^([oa]s?|um|uns|umas?) /,
+  it: /^((il?|l[oae]|gli|un[oa]?) |(l|un)')/,
+  fr: /^((les?|(de )?la|une?|du|des) |(de )?l')/,
+};
+
+const { values, positionals: named } = parseArgs({
+  options: { language: { type: "string", default: "en" } },
+  allowPositionals: true,
+});
+const language = z.enum(LANGUAGES).parse(values.language);
+const { entries } = readBank(join(import.meta.dirname, "../../content"), language);
 const pictureOf = ({ id }: Entry): string => join(PICTURES, `${id}.webp`);
 
 function stimulus(entry: Entry, kind: Kind): string | Buffer | false {
@@ -25,31 +43,31 @@ function stimulus(entry: Entry, kind: Kind): string | Buffer | false {
   return entry.type === "noun" && entry[kind];
 }
 
-const bare = (text: string): string =>
-  text
-    .toLowerCase()
-    .replace(/^(an?|the) /, "")
-    .replaceAll(/[^a-z]/g, "");
-const forms = (name: string): string[] => [
-  name,
-  `${name}s`,
-  `${name}es`,
-  name.replace(/y$/, "ies"),
-];
+const bare = (text: string): string[] =>
+  wordsOf(plainLetters(text).replace(ARTICLES[language], "").replaceAll("'", " "));
 
-/** The word or one of its accepted names, in the singular or the plural. */
+/** The word or one of its accepted names, in the singular or the plural, however it is spaced. */
 function isRight({ text, accepted }: Entry, answer: string): boolean {
+  const said = bare(answer);
   return [text, ...accepted]
     .map(bare)
-    .some((name) => forms(name).includes(bare(answer)) || forms(bare(answer)).includes(name));
+    .some((name) =>
+      name.length === said.length
+        ? name.every((word, at) => areSameWord(word, said[at], language))
+        : areSameWord(name.join(""), said.join(""), language)
+    );
 }
 
-const named = process.argv.slice(2);
-for (const kind of KINDS.filter((name) => named.length === 0 || named.includes(name))) {
-  const lines = readFileSync(join(import.meta.dirname, `readings/${kind}.txt`), "utf8").matchAll(
-    /^(\w+) (.+)$/gm
-  );
-  const answers = new Map([...lines].map(([, code, answer]) => [code, answer]));
+function readAnswers(kind: Kind): Map<string, string> {
+  const file = join(import.meta.dirname, "readings", language, `${kind}.txt`);
+  const lines = existsSync(file) ? readFileSync(file, "utf8").matchAll(/^(\w+) (.+)$/gm) : [];
+  return new Map([...lines].map(([, code, answer]) => [code, answer]));
+}
+
+// Every language shows the same pictures, so they are read once, in English.
+const kinds = KINDS.filter((kind) => kind !== "picture" || language === "en");
+for (const kind of kinds.filter((name) => named.length === 0 || named.includes(name))) {
+  const answers = readAnswers(kind);
   const items = entries.flatMap((entry) => {
     const shown = stimulus(entry, kind);
     const code = hash("sha1", shown || "").slice(0, 6);
@@ -78,7 +96,7 @@ for (const kind of KINDS.filter((name) => named.length === 0 || named.includes(n
       asked.map(({ entry, code }) => ({ label: code, picture: pictureOf(entry) }))
     );
   } else if (asked.length > 0) {
-    const file = join(CACHE, `blind-${kind}.txt`);
+    const file = join(CACHE, `blind-${language}-${kind}.txt`);
     mkdirSync(CACHE, { recursive: true });
     writeFileSync(file, asked.map(({ code, shown }) => `${code} ${shown}\n`).join(""));
     console.log(file);
