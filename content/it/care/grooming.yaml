@@ -90,7 +90,7 @@ nail-clippers:
   gender: m
   article: il
   accepted: [tronchesino]
-  syllables: 3
+  syllables: 4
   firstSound: t
   lastSound: e
   nearRhyme: lunghe

@@ -89,7 +89,7 @@ shampoo:
   text: shampoo
   gender: m
   article: lo
-  syllables: 3
+  syllables: 2
   firstSound: ʃ
   lastSound: o
   rhyme: campo

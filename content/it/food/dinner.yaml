@@ -57,7 +57,7 @@ ravioli:
   gender: m
   article: i
   accepted: [agnolotti]
-  syllables: 4
+  syllables: 3
   firstSound: r
   lastSound: i
   rhyme: fagioli
