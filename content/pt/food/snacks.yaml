@@ -92,7 +92,7 @@ almonds:
   article: as
   accepted: [amêndoa]
   syllables: 3
-  firstSound: ã
+  firstSound: a
   lastSound: s
   nearRhyme: fazendas
   describe: Frutos secos marrons, em forma de gota.
