@@ -57,7 +57,7 @@ candy-cane:
   syllables: 3
   firstSound: s
   lastSound: ʒ
-  rhyme: horloge
+  nearRhyme: horloge
   describe: Une confiserie rayée en forme de canne.
   sentence: On l'accroche au sapin de Noël.
   phrase: Rouge et blanc, un bâton de…
