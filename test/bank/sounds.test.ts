@@ -1,5 +1,6 @@
 import { intersection, once, uniq } from "es-toolkit";
 
+import type { Entry } from "../../content/bank";
 import { LANGUAGES } from "../../therapy/vocabulary";
 import { bankOf, faults, nounsOf } from "./banks";
 import { RULES } from "./languages";
@@ -16,10 +17,7 @@ describe.each(LANGUAGES)("%s", (language) => {
   const endings = (text: string) => source()[text].readings.flatMap((reading) => reading.endings);
 
   /** A fault if the source has the word, and no way of saying it gives what is written. */
-  function disagreement<Field extends keyof Reading>(
-    entry: { text: string } & Pick<Reading, Field>,
-    field: Field
-  ) {
+  function disagreement(entry: Entry & Partial<Reading>, field: keyof Reading) {
     const listed = uniq(source()[entry.text].readings.map((reading) => reading[field]));
     return (
       isListed(entry) &&

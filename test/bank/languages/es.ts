@@ -55,6 +55,6 @@ export const es: Rules = {
     ],
     variants: [],
     finals: { j: "i", w: "u", ɾ: "r", ts: "s" },
-    corrections: {},
+    corrections: { desagüe: "desˈagwe" },
   }),
 };

@@ -64,8 +64,16 @@ export const fr: Rules = {
       // Speakers differ on nuage, and on a mute e after one consonant, as in médecin.
       [/(?<![pbtdkgfv][lr])y(?=ˈ?[aeɛoøœ])/g, "ɥ"],
       [/(?<=[aeiouyøœə]\u0303?[^aeiouyøœə ])ə(?=\S)/g, ""],
+      // Within a name, a mute e is sounded between three consonants: coffre-fort.
+      [/(?<=[pbtdkgfv][lr])(?= [^ˈaeiouyøœ])/g, "ə"],
     ],
     finals: { tʃ: "ʃ", dʒ: "ʒ", ts: "s" },
-    corrections: {},
+    // oxfmt-ignore
+    corrections: {
+      ananas: "ananas", bulldozer: "byldozɛr", céleri: "sɛlri", chips: "ʃips", cocktail: "kɔktɛl",
+      dos: "do", kiwi: "kiwi", lasagnes: "lazaɲ", muffin: "mœfin", nounours: "nunurs", porc: "pɔr",
+      pull: "pyl", puzzle: "pœzl", sourcil: "sursi", steak: "stɛk", stéthoscope: "stetɔskɔp",
+      surf: "sœrf", thermos: "tɛrmos", tournevis: "turnəvis", vis: "vis",
+    },
   }),
 };

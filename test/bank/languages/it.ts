@@ -56,7 +56,11 @@ export const it: Rules = {
       // The spelling does not tell ci-lie-gia from tri-an-go-lo.
       [/(?<!ˈ)i(?=ˈ?[aeouɛɔ])/g, "j"],
     ],
-    finals: { j: "i", w: "u" },
-    corrections: {},
+    finals: { j: "i", w: "u", ʒ: "ʃ" },
+    // oxfmt-ignore
+    corrections: {
+      amaca: "amˈaka", re: "rˈe", roulant: "rulˈan", salopette: "salopˈɛt",
+      skateboard: "skˈejtbord", yo: "jˈɔ",
+    },
   }),
 };

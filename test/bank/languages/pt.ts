@@ -51,18 +51,24 @@ export const pt: Rules = {
       [/l(?![ˈaeiouɛɔj])/g, "w"], [/uw/g, "u"],
       // An m or n makes its vowel nasal only when it closes the syllable.
       [/\u0303(?=[mnɲ]ˈ?[aeiouɛɔj])/g, ""], [/\u0303?j?(ŋ|[mn](?![ˈaeiouɛɔjw]))/g, "\u0303"],
-      // Rio has two syllables, and riu one.
+      // The i has a beat of its own in rio and higiênico.
       [/ˈiw/g, "ˈiu", /ios?\b/],
+      [/j(?=ˈ[eɛ])/g, "i", /i[êé]/],
       ...LEVEL_MID_VOWELS,
     ],
     variants: [
       ...OPEN_FIRST_VOWEL,
       [/^ˈa(?=[mnɲ])/, "ˈa\u0303"],
-      // Grammars part a weak final -ia or -io either way: his-tó-ria, his-tó-ri-a.
-      [/(?<=ˈ\S+)i(?=[aiu]s?( |$))/g, "j"],
-      [/(?<=ˈ\S+)u(?=as?( |$))/g, "w"],
+      // Grammars part a weak ia or io at either end both ways: his-tó-ria, his-tó-ri-a.
+      [/^i(?=o)/, "j"],
+      [/(?<=ˈ\S+)[ei](?=[aiu]s?( |$))/g, "j"],
+      [/(?<=ˈ\S+)[ou](?=as?( |$))/g, "w"],
     ],
     finals: { ãw: "ãw", j: "i", w: "u", ɾ: "r", ts: "s" },
-    corrections: {},
+    // oxfmt-ignore
+    corrections: {
+      croissant: "krwasˈã", ketchup: "ketʃˈupi", milk: "mˈiwki", notebook: "nowtʃibˈuki",
+      shake: "ʃˈejki", skate: "iskˈejtʃi",
+    },
   }),
 };

@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { uniq, zipObject } from "es-toolkit";
 
+import { wordsOf } from "../../../content/lines";
 import type { Reading, Rules } from "../languages/rules";
 
 /** Changes some sounds, in every text or only in those with a certain spelling. */
@@ -16,7 +17,7 @@ interface Accent {
   variants: Rewrite[];
   /** Sounds that go by another key at the end of a word. */
   finals?: Record<string, string>;
-  /** Model-labelled: words that eSpeak misreads, spelled by ear. */
+  /** Model-labelled: words that eSpeak misreads, and how they are said. */
   corrections: Record<string, string>;
 }
 
@@ -30,7 +31,7 @@ export const LEVEL_MID_VOWELS: Rewrite[] = [
 ];
 export const OPEN_FIRST_VOWEL: Rewrite[] = [
   [/(?<=^ˈ?)e(?!\u0303)/, "ɛ", /^h?[eèéêa]/],
-  [/(?<=^ˈ?)o(?!\u0303)/, "ɔ", /^h?[oòóa]/],
+  [/(?<=^ˈ?)o(?!\u0303)/, "ɔ", /^h?[oòóôa]/],
 ];
 
 const NOTATION: Rewrite[] = [
@@ -71,21 +72,22 @@ function readingOf(said: string, { finals = {} }: Accent): Reading {
   };
 }
 
-export const pronouncer =
-  (accent: Accent): Rules["pronounce"] =>
-  (texts) => {
-    const corrections = new Map(Object.entries(accent.corrections));
-    const corrected = texts.map((text) =>
-      text.replace(/\p{L}+/gu, (word) => corrections.get(word) ?? word)
-    );
-    const phones = transcribe(accent.voice, uniq([...texts, ...corrected]));
+/** Words are read one by one, since eSpeak runs their vowels together as in quick speech. */
+export function pronouncer(accent: Accent): Rules["pronounce"] {
+  const corrections = new Map(Object.entries(accent.corrections));
+  return (texts) => {
+    const phones = transcribe(accent.voice, uniq(texts.flatMap(wordsOf)));
     return zipObject(
       texts,
-      corrected.map((text, at) => ({
-        plainSyllables: [
-          phones[texts[at]].split(/[_ ]/).filter((phone) => phone.match(VOWEL)).length,
-        ],
-        readings: waysOfSaying(text, phones[text], accent).map((said) => readingOf(said, accent)),
-      }))
+      texts.map((text) => {
+        const plain = wordsOf(text).flatMap((word) => phones[word].split(/[_ ]/));
+        const corrected = wordsOf(text).map((word) => corrections.get(word) ?? phones[word]);
+        const ways = waysOfSaying(text, corrected.join(" "), accent);
+        return {
+          plainSyllables: [plain.filter((phone) => phone.match(VOWEL)).length],
+          readings: ways.map((said) => readingOf(said, accent)),
+        };
+      })
     );
   };
+}
