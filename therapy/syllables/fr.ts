@@ -11,7 +11,7 @@ const SILENT_U = anyOf(`(?<=[qg])u(?=${VOWEL})`);
 /** An e that is not spoken: pomme, tables, brillent, and between single sounds, as in casserole. */
 const MUTE_E = anyOf(
   "es?$",
-  "(?<=ill|nn|ss|tt|ch|gn|[bpq])ent$",
+  "(?<=ill|nn|ss|tt|ch|gn|[bq])ent$",
   `(?<=${VOWEL}[nm]?${ONE_SOUND})e(?=(?:[bcdfgmnpstv]|[lr](?!i[eo][rnz]))${VOWEL})`
 );
 
@@ -19,7 +19,7 @@ const MUTE_E = anyOf(
 const HIATUS = anyOf(
   `é(?=${VOWEL})`,
   "[ao](?=[éèëï])",
-  "a(?=o)",
+  "a(?=o)|o(?=a)",
   `[aou]y(?=${VOWEL}|s)`,
   `(?![lr])${CONSONANT}[lr](?:i|ou|u)(?=[aeéèo])`
 );

@@ -4,6 +4,7 @@ import { count } from "./count";
 const GLIDE = /(?<=[qg])[uü](?=[aeioáâãéêíóô])|(?<=[áâéêíóôú].+)[iu](?=[aeo]s?$)/g;
 
 /** An i or u joins the vowel before it (peixe), unless nh or a closing sound follows (rainha, sair). */
-const NUCLEUS = /ã[eo]|õe|[aeiouáàâãéêíóôõúy](?:[iu](?![lmnrz](?![aeiouráâãéêíóôõú])))?/g;
+const NUCLEUS =
+  /^ao(?=s?$)|ã[eo]|õe|[aeiouáàâãéêíóôõúy](?:[iu](?![lmnrz](?![aeiouráâãéêíóôõú])))?/g;
 
 export const pt = (word: string): number => count(word.replace(GLIDE, ""), NUCLEUS);
