@@ -90,14 +90,14 @@ hawk:
   text: halcón
   gender: m
   article: el
-  accepted: [águila, gavilán, aguilucho]
+  accepted: [gavilán, aguilucho]
   syllables: 2
   firstSound: a
   lastSound: n
   rhyme: melón
   describe: Ave rapaz muy veloz, usada en cetrería.
   sentence: Se lanza en picado sobre su presa.
-  phrase: El peregrino es un tipo de…
+  phrase: Al guante del cetrero vuelve el…
   answers:
     category: un ave
     parts: pico, alas y garras

@@ -147,7 +147,7 @@ worm:
   rhyme: maíz
   describe: Animal largo y blando que vive bajo tierra.
   sentence: El pescador la usa de cebo.
-  phrase: Más feliz que una…
+  phrase: Al cavar la tierra húmeda salió una…
   answers:
     shape: larga y fina
     feel: blando

@@ -131,7 +131,7 @@ hen:
   rhyme: harina
   describe: Ave de corral que pone huevos.
   sentence: Sus pollitos la siguen a todas partes.
-  phrase: ¿Qué fue antes, el huevo o la…
+  phrase: En el corral cacarea la…
   answers:
     category: un ave
     noise: cacarea

@@ -38,7 +38,7 @@ lizard:
   text: lagarto
   gender: m
   article: el
-  accepted: [lagartija, iguana]
+  accepted: [lagartija]
   syllables: 3
   firstSound: l
   lastSound: o

@@ -26,7 +26,7 @@ monkey:
   rhyme: cono
   describe: Animal que trepa y come plátanos.
   sentence: En el zoo imita nuestros gestos.
-  phrase: El hombre desciende del…
+  phrase: De liana en liana salta el…
   answers:
     category: un mamífero
     action: trepa
@@ -71,7 +71,6 @@ cheetah:
   text: guepardo
   gender: m
   article: el
-  accepted: [leopardo]
   syllables: 3
   firstSound: g
   lastSound: o

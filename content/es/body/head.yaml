@@ -177,7 +177,6 @@ neck:
   text: cuello
   gender: m
   article: el
-  accepted: [garganta]
   syllables: 2
   firstSound: k
   lastSound: o

@@ -7,8 +7,8 @@ comb:
   lastSound: e
   nearRhyme: aceite
   describe: Utensilio plano con púas para el pelo.
-  sentence: Con él se hace la raya.
-  phrase: El barbero usa tijeras y…
+  sentence: El barbero lo maneja junto con las tijeras.
+  phrase: Me hago la raya del pelo con el…
   answers:
     function: para arreglar el pelo
     parts: púas
@@ -168,7 +168,7 @@ perfume:
   rhyme: resume
   describe: Líquido caro que se usa para oler bien.
   sentence: Bastan unas gotas en el cuello.
-  phrase: ¡Qué bien huele! ¿Es nuevo su…
+  phrase: Huele de maravilla este frasco de…
   answers:
     function: para oler bien
     smell: a flores

@@ -216,7 +216,7 @@ zipper:
   rhyme: pera
   describe: Cierre con dientes que sube y baja.
   sentence: A veces se atasca con la tela.
-  phrase: Súbase la…
+  phrase: Cierro la cazadora subiendo la…
   answers:
     function: para cerrar la ropa
     parts: dientes y tirador

@@ -25,7 +25,7 @@ boot:
   rhyme: pelota
   describe: Calzado alto que cubre el tobillo.
   sentence: Protege del barro en el campo.
-  phrase: Hasta la rodilla le llega la…
+  phrase: El jinete lleva la espuela en la…
   answers:
     category: calzado
     wear: en los pies

@@ -164,7 +164,7 @@ bikini:
   rhyme: mini
   describe: Bañador de dos piezas.
   sentence: Deja marcas al tomar el sol.
-  phrase: ¿Lleva bañador o…
+  phrase: En la playa lleva bañador o…
   answers:
     function: para bañarse
     parts: dos piezas

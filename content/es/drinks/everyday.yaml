@@ -113,7 +113,7 @@ lemonade:
   rhyme: granada
   describe: Bebida casera, amarilla, ácida y con azúcar.
   sentence: En verano se sirve en jarra con hielo.
-  phrase: ¿Prefiere naranjada o…
+  phrase: Una jarra de naranjada o de…
   answers:
     category: una bebida
     color: amarillo

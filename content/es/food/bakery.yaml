@@ -60,7 +60,7 @@ doughnut:
   lastSound: a
   rhyme: silla
   describe: Dulce frito con un agujero en medio.
-  sentence: Las abuelas la hacen con anís.
+  sentence: Suele llevar un baño de azúcar.
   phrase: Un dulce en forma de aro es una…
   answers:
     category: un bollo

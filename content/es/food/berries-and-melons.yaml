@@ -130,7 +130,7 @@ cantaloupe:
   rhyme: limón
   describe: Fruta grande que se toma con jamón.
   sentence: En verano se corta en tajadas.
-  phrase: De postre, ¿sandía o…
+  phrase: De postre hay sandía o…
   answers:
     category: una fruta
     taste: dulce

@@ -44,7 +44,7 @@ lasagna:
   rhyme: caña
   describe: Capas de pasta con carne y bechamel.
   sentence: Sale del horno bien gratinada.
-  phrase: ¿Prefiere canelones o…
+  phrase: Con láminas de pasta hago canelones y…
   answers:
     category: pasta
     appearance: varias capas

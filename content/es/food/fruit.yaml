@@ -42,7 +42,7 @@ peach:
   rhyme: melón
   describe: Fruta con hueso y piel de terciopelo.
   sentence: Se vende en lata, en almíbar.
-  phrase: En almíbar, ¿piña o…
+  phrase: En almíbar hay piña o…
   answers:
     category: una fruta
     feel: aterciopelado

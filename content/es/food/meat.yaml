@@ -55,7 +55,6 @@ turkey:
   text: pavo
   gender: m
   article: el
-  accepted: [pollo, pollo asado]
   syllables: 2
   firstSound: p
   lastSound: o
@@ -80,7 +79,7 @@ drumstick:
   nearRhyme: mulo
   describe: Parte carnosa de la pata del pollo.
   sentence: Se come agarrándolo por el hueso.
-  phrase: ¿Prefiere pechuga o…
+  phrase: Del pollo, la pechuga o el…
   answers:
     category: carne
     source: del pollo
@@ -98,7 +97,7 @@ ribs:
   rhyme: cerillas
   describe: Huesos del pecho del cerdo, con carne.
   sentence: En la barbacoa se comen con los dedos.
-  phrase: Un guiso de patatas con…
+  phrase: De cerdo y con salsa barbacoa, unas…
   answers:
     category: carne
     source: del cerdo
@@ -150,7 +149,7 @@ kebab:
   lastSound: s
   rhyme: muletas
   describe: Trozos de carne y verdura ensartados en palos.
-  sentence: Se les da vueltas en la parrilla.
+  sentence: Se les da la vuelta en la parrilla.
   phrase: Ensarto carne y pimiento para hacer…
   answers:
     material: de carne y verdura
@@ -186,7 +185,7 @@ shrimp:
   rhyme: samba
   describe: Marisco pequeño y rosado que se pela.
   sentence: Al ajillo se sirve en cazuela.
-  phrase: Chupo la cabeza y pelo la…
+  phrase: De la cazuela al ajillo pincho una…
   answers:
     category: un marisco
     color: rosa

@@ -9,7 +9,7 @@ chocolate:
   rhyme: bate
   describe: Dulce de cacao que se parte en onzas.
   sentence: Puede ser negro o con leche.
-  phrase: Churros con…
+  phrase: Una tableta de…
   answers:
     material: de cacao
     color: marrón
@@ -61,7 +61,7 @@ jelly-beans:
   rhyme: amapolas
   describe: Dulces blandos, pequeños y de colores.
   sentence: Los niños las compran al peso.
-  phrase: En el quiosco, una bolsa de…
+  phrase: Blandas y de colores, una bolsa de…
   answers:
     material: de azúcar y gelatina
     feel: blando

@@ -61,7 +61,7 @@ onion:
   rhyme: olla
   describe: Hortaliza con capas que hace llorar.
   sentence: Se pocha para empezar el sofrito.
-  phrase: La tortilla, ¿con o sin…
+  phrase: Me lloran los ojos al picar…
   answers:
     category: una hortaliza
     parts: muchas capas

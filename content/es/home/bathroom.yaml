@@ -26,7 +26,7 @@ bathtub:
   rhyme: pera
   describe: Pila grande para lavarse tumbado.
   sentence: Se llena de agua caliente y espuma.
-  phrase: ¿Su casa tiene ducha o…
+  phrase: Pusimos plato de ducha y quitamos la…
   answers:
     function: para lavarse
     parts: grifo y tapón

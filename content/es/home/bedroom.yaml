@@ -19,7 +19,7 @@ pillow:
   text: almohada
   gender: f
   article: la
-  accepted: [cojín, almohadón]
+  accepted: [almohadón]
   syllables: 4
   firstSound: a
   lastSound: a

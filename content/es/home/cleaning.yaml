@@ -109,7 +109,7 @@ trash-can:
   text: cubo de basura
   gender: m
   article: el
-  accepted: [cubo, basura, papelera]
+  accepted: [cubo]
   syllables: 6
   firstSound: k
   lastSound: a

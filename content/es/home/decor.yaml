@@ -218,7 +218,7 @@ aquarium:
   firstSound: p
   lastSound: a
   rhyme: pera
-  describe: Recipiente de cristal con animalitos que nadan.
+  describe: Recipiente de cristal para mascotas que nadan.
   sentence: Relaja mirar sus burbujas en el salón.
   phrase: La carpa dorada nada en su…
   answers:

@@ -114,7 +114,7 @@ ottoman:
   nearRhyme: luz
   describe: Asiento bajo y mullido, como un gran cojín.
   sentence: Se arrima al sofá para estirar las piernas.
-  phrase: Subo las piernas al…
+  phrase: Frente al sillón, descanso los pies en el…
   answers:
     function: para apoyar las piernas
     feel: blando

@@ -43,7 +43,7 @@ stairs:
   rhyme: tijeras
   describe: Peldaños que llevan de un piso a otro.
   sentence: Se bajan agarrándose a la barandilla.
-  phrase: ¿En ascensor o por las…
+  phrase: Suba en ascensor o por las…
   answers:
     function: para subir y bajar
     parts: peldaños y barandilla
@@ -61,7 +61,7 @@ fireplace:
   rhyme: idea
   describe: Hueco del salón donde arde la leña.
   sentence: En invierno todos se sientan delante.
-  phrase: El humo sale por la…
+  phrase: En el salón, echo leña a la…
   answers:
     function: para calentar la casa
     material: de ladrillo

@@ -20,7 +20,7 @@ stove:
   text: cocina
   gender: f
   article: la
-  accepted: [horno, cocina de gas]
+  accepted: [cocina de gas]
   syllables: 3
   firstSound: k
   lastSound: a

@@ -163,7 +163,7 @@ chopsticks:
   firstSound: p
   lastSound: s
   rhyme: cuchillos
-  describe: Dos varitas que los orientales usan como cubiertos.
+  describe: Dos varitas para tomar comida asiática.
   sentence: Coger el arroz con ellos tiene su truco.
   phrase: Los japoneses comen con…
   answers:

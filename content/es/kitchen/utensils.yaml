@@ -2,7 +2,7 @@ spatula:
   text: espátula
   gender: f
   article: la
-  accepted: [paleta, espumadera]
+  accepted: [paleta]
   syllables: 4
   firstSound: e
   lastSound: a

@@ -9,7 +9,7 @@ baseball:
   rhyme: bota
   describe: Objeto redondo que se lanza con la mano.
   sentence: El perro corre a buscarla.
-  phrase: En el frontón se juega a la…
+  phrase: Con el bate golpeo la…
   answers:
     function: para jugar
     shape: redonda

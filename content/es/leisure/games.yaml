@@ -77,7 +77,7 @@ checkers:
   rhyme: camas
   describe: Juego de fichas redondas que avanzan en diagonal.
   sentence: Se come saltando por encima del rival.
-  phrase: ¿Jugamos al ajedrez o a las…
+  phrase: Podemos jugar al ajedrez o a las…
   answers:
     category: un juego
     parts: tablero y fichas

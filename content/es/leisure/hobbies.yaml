@@ -132,7 +132,7 @@ thread:
   rhyme: kilo
   describe: Hebra fina para coser.
   sentence: Se moja su punta para pasarlo.
-  phrase: Para coser, aguja y…
+  phrase: Enhebro la aguja con el…
   answers:
     function: para coser
     material: de algodón

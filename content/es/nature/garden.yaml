@@ -25,7 +25,7 @@ rake:
   rhyme: anillo
   describe: Herramienta con púas para juntar hojas.
   sentence: En otoño se pasa por el césped.
-  phrase: A la playa, con cubo, pala y…
+  phrase: Amontono las hojas secas con el…
   answers:
     category: una herramienta
     function: para juntar hojas
@@ -127,7 +127,7 @@ gate:
   syllables: 2
   firstSound: b
   lastSound: a
-  nearRhyme: reja
+  nearRhyme: percha
   describe: Entrada de barrotes de hierro a una finca.
   sentence: Chirría al abrirse.
   phrase: De noche cierran el parque con una…

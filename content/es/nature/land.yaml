@@ -9,7 +9,7 @@ mountain:
   rhyme: caña
   describe: Gran elevación del terreno.
   sentence: En invierno su cumbre se cubre de nieve.
-  phrase: ¿Prefiere playa o…
+  phrase: Unos prefieren la playa y otros la…
   answers:
     size: muy grande
     parts: cima y laderas

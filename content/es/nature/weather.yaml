@@ -72,7 +72,7 @@ tornado:
   text: tornado
   gender: m
   article: el
-  accepted: [torbellino, huracán]
+  accepted: [torbellino]
   syllables: 3
   firstSound: t
   lastSound: o

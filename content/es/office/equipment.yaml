@@ -9,7 +9,7 @@ desk:
   rhyme: dormitorio
   describe: Mueble con cajones para estudiar o trabajar.
   sentence: Encima se amontonan los papeles.
-  phrase: El notario firma sentado en su…
+  phrase: En el despacho, abro el cajón del…
   answers:
     category: un mueble
     function: para trabajar
@@ -132,7 +132,7 @@ laptop:
   nearRhyme: fácil
   describe: Equipo informático que se cierra como un libro.
   sentence: Con él se trabaja en el tren.
-  phrase: ¿Su equipo es de sobremesa o…
+  phrase: Tengo un equipo de sobremesa y otro…
   answers:
     function: para trabajar
     parts: teclas y pantalla

@@ -114,7 +114,7 @@ credit-card:
   rhyme: seta
   describe: Plástico del banco para pagar.
   sentence: Se mete en el cajero automático.
-  phrase: ¿En efectivo o con…
+  phrase: Puede pagar en efectivo o con…
   answers:
     function: para pagar
     material: de plástico

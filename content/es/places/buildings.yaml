@@ -63,7 +63,7 @@ factory:
   nearRhyme: máquina
   describe: Nave con chimeneas donde se producen cosas.
   sentence: Su sirena anuncia el cambio de turno.
-  phrase: Los obreros trabajan en la…
+  phrase: La cadena de montaje está en la…
   answers:
     category: un edificio
     happens: se producen cosas
@@ -110,7 +110,7 @@ barn:
   text: granero
   gender: m
   article: el
-  accepted: [granja, pajar, establo]
+  accepted: [pajar, establo]
   syllables: 3
   firstSound: g
   lastSound: o

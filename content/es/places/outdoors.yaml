@@ -53,14 +53,13 @@ city:
   text: ciudad
   gender: f
   article: la
-  accepted: [rascacielos]
   syllables: 2
   firstSound: θ
   lastSound: d
   rhyme: verdad
   describe: Población grande, con muchos edificios.
   sentence: En hora punta se llena de atascos.
-  phrase: ¿Vive en el campo o en la…
+  phrase: Se mudó del campo a la…
   answers:
     parts: calles y edificios
     size: muy grande

@@ -107,14 +107,13 @@ paintbrush:
   text: brocha
   gender: f
   article: la
-  accepted: [pincel]
   syllables: 2
   firstSound: b
   lastSound: a
   rhyme: derrocha
   describe: Utensilio ancho de cerdas para pintar.
   sentence: Después se limpia con aguarrás.
-  phrase: ¿Pinta con rodillo o con…
+  phrase: Se pinta con rodillo o con…
   answers:
     function: para pintar
     parts: mango y cerdas

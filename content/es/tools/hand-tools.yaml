@@ -54,7 +54,7 @@ pliers:
   text: alicates
   gender: m
   article: los
-  accepted: [alicate, tenazas]
+  accepted: [alicate]
   syllables: 4
   firstSound: a
   lastSound: s

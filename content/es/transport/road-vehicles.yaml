@@ -44,7 +44,7 @@ police-car:
   rhyme: sandía
   describe: Vehículo con sirena que llevan los agentes.
   sentence: Persigue a los ladrones con luces azules.
-  phrase: Metieron al detenido en el…
+  phrase: Los agentes encienden la sirena del…
   answers:
     category: un vehículo
     who: los agentes
