@@ -23,7 +23,7 @@ butterfly:
   firstSound: f
   lastSound: a
   rhyme: spalla
-  describe: L'insetto dalle grandi ali variopinte.
+  describe: L'insetto dalle grandi ali delicate e decorate.
   sentence: In primavera si posa leggera sui fiori.
   phrase: Il bruco diventa una…
   answers:
@@ -127,7 +127,7 @@ dragonfly:
   rhyme: cellula
   describe: L'insetto degli stagni con quattro lunghe ali trasparenti.
   sentence: Resta sospesa in aria come un elicottero.
-  phrase: Danza leggera come una…
+  phrase: Sullo stagno vola, lunga e sottile, una…
   answers:
     category: un insetto
     location: nello stagno

@@ -43,7 +43,7 @@ dolphin:
   rhyme: vino
   describe: Il mammifero marino intelligente e giocherellone.
   sentence: Segue le navi saltando tra le onde.
-  phrase: Stile libero, dorso, rana e…
+  phrase: Accanto alla barca salta un simpatico…
   answers:
     category: un mammifero
     location: nel mare
@@ -78,7 +78,7 @@ lobster:
   rhyme: risposta
   describe: Il grosso crostaceo pregiato dalle lunghe antenne.
   sentence: È il piatto più caro del ristorante.
-  phrase: Cena di lusso con ostriche, caviale e…
+  phrase: Tra i crostacei scelgo una costosa…
   answers:
     category: un crostaceo
     location: nel mare

@@ -43,7 +43,7 @@ gorilla:
   rhyme: camomilla
   describe: La scimmia più grande e forte.
   sentence: Si batte i pugni sul petto.
-  phrase: Grosso e peloso come un…
+  phrase: Più grosso dello scimpanzé è il…
   answers:
     category: una grande scimmia
     color: nero
@@ -122,7 +122,6 @@ buffalo:
   text: bisonte
   gender: m
   article: il
-  accepted: [bufalo]
   syllables: 3
   firstSound: b
   lastSound: e

@@ -96,7 +96,7 @@ nail-clippers:
   nearRhyme: lunghe
   describe: Il piccolo arnese a leva per la manicure.
   sentence: A ogni scatto ne salta via un pezzetto.
-  phrase: Per la manicure, limetta e…
+  phrase: Al posto delle forbicine uso il…
   answers:
     function: a curare le mani
     material: di metallo

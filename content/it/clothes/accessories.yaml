@@ -8,7 +8,7 @@ hat:
   rhyme: martello
   describe: Ha la tesa e si porta in testa.
   sentence: Un tempo si sollevava per salutare.
-  phrase: Il mago tira fuori il coniglio dal…
+  phrase: In chiesa l'uomo si toglie il…
   answers:
     wear: in testa
     material: di feltro
@@ -162,7 +162,7 @@ sunglasses:
   syllables: 6
   firstSound: o
   lastSound: e
-  nearRhyme: parole
+  rhyme: gole
   describe: Le lenti scure contro la luce forte.
   sentence: Si portano in spiaggia e sulla neve.
   phrase: Che luce abbagliante! Mi metto gli…

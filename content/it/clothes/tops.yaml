@@ -109,7 +109,6 @@ robe:
   text: accappatoio
   gender: m
   article: l'
-  accepted: [vestaglia]
   syllables: 5
   firstSound: a
   lastSound: o

@@ -43,7 +43,7 @@ champagne:
   rhyme: volante
   describe: Il vino con le bollicine per brindare.
   sentence: A Capodanno il suo tappo salta.
-  phrase: Panettone e…
+  phrase: A mezzanotte si brinda con lo…
   answers:
     function: a brindare
     when: a Capodanno

@@ -112,7 +112,7 @@ lemonade:
   rhyme: patata
   describe: La bevanda di acqua, zucchero e agrumi gialli.
   sentence: D'estate disseta, calda aiuta a digerire.
-  phrase: Da bere, aranciata o…
+  phrase: Spremo gli agrumi gialli per una fresca…
   answers:
     category: una bevanda fresca
     taste: dolce e aspro
@@ -130,7 +130,7 @@ soda:
   nearRhyme: visita
   describe: Una bevanda dolce e gassata, in lattina.
   sentence: Se si agita, schizza dappertutto.
-  phrase: Al chiosco, un panino e una…
+  phrase: Il chinotto in lattina è una…
   answers:
     taste: dolce
     location: in lattina

@@ -8,7 +8,7 @@ strawberry:
   nearRhyme: favola
   describe: Il frutto rosso con i semini fuori.
   sentence: A maggio si gusta con la panna.
-  phrase: Un gelato panna e…
+  phrase: Un gelato rosa, al gusto di…
   answers:
     category: un frutto
     color: rosso

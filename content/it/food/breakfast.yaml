@@ -42,9 +42,9 @@ toast:
   firstSound: p
   lastSound: o
   rhyme: gelato
-  describe: Le fette abbrustolite della colazione.
-  sentence: Ancora caldo, fa sciogliere il burro.
-  phrase: Burro e marmellata su una fetta di…
+  describe: Si abbrustolisce a fette e si imburra caldo, a colazione.
+  sentence: Quando è dorato, salta su con uno scatto.
+  phrase: Imburro una fetta calda e croccante di…
   answers:
     feel: croccante
     when: a colazione

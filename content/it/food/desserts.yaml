@@ -5,7 +5,7 @@ cake:
   syllables: 2
   firstSound: t
   lastSound: a
-  nearRhyme: porta
+  rhyme: corta
   describe: Il grande dolce rotondo delle feste.
   sentence: Al compleanno arriva con le candeline.
   phrase: La ciliegina sulla…

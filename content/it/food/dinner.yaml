@@ -81,7 +81,7 @@ soup:
   rhyme: finestra
   describe: Il piatto caldo di brodo, pasta e verdure.
   sentence: Nelle sere d'inverno scalda lo stomaco.
-  phrase: È sempre la solita…
+  phrase: O salti dalla finestra o mangi questa…
   answers:
     category: un primo piatto
     prepare: in pentola

@@ -109,7 +109,7 @@ grapefruit:
   syllables: 3
   firstSound: p
   lastSound: o
-  rhyme: elmo
+  nearRhyme: elmo
   describe: Il grosso agrume dal gusto amaro.
   sentence: Chi è a dieta ne mangia mezzo a colazione.
   phrase: Rosa e amaro, il succo di…
@@ -214,7 +214,7 @@ avocado:
   rhyme: dado
   describe: Il frutto verde e burroso dal grosso nocciolo.
   sentence: In Messico si schiaccia per farne una salsa.
-  phrase: Un crostino con salmone e…
+  phrase: Per la salsa verde messicana schiaccio un…
   answers:
     category: un frutto
     color: verde

@@ -56,7 +56,7 @@ sandwich:
   firstSound: p
   lastSound: o
   rhyme: vino
-  describe: Due fette imbottite di prosciutto e formaggio.
+  describe: Si mangia con le mani, imbottito di prosciutto o salame.
   sentence: Si porta in gita avvolto nella stagnola.
   phrase: A pranzo mangio al volo un…
   answers:

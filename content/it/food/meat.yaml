@@ -55,7 +55,6 @@ turkey:
   text: tacchino
   gender: m
   article: il
-  accepted: [pollo, pollo arrosto]
   syllables: 3
   firstSound: t
   lastSound: o
@@ -77,7 +76,7 @@ drumstick:
   syllables: 2
   firstSound: k
   lastSound: a
-  rhyme: angoscia
+  nearRhyme: roccia
   describe: Il pezzo del galletto che si impugna dall'osso.
   sentence: A tavola i bambini se la contendono.
   phrase: Preferisce il petto o la…
@@ -132,7 +131,7 @@ salami:
   rhyme: fame
   describe: L'insaccato stagionato con i puntini di grasso.
   sentence: Sta appeso in cantina, legato con lo spago.
-  phrase: A merenda, pane e…
+  phrase: Il cacciatorino è un piccolo…
   answers:
     category: un insaccato
     source: dal maiale

@@ -9,7 +9,7 @@ toilet:
   rhyme: tetto
   describe: Il sanitario su cui ci si siede per i bisogni.
   sentence: Dopo averlo usato si tira lo sciacquone.
-  phrase: Mi scappa, devo andare al…
+  phrase: Abbasso la tavoletta del…
   answers:
     function: a fare i bisogni
     location: in bagno

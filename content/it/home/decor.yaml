@@ -96,7 +96,7 @@ blinds:
   rhyme: banana
   describe: La tenda fatta di lamelle orizzontali.
   sentence: In ufficio si inclina per regolare la luce.
-  phrase: Tiro la cordicella e abbasso la…
+  phrase: Inclino le lamelle della…
   answers:
     function: a regolare la luce
     location: alla finestra

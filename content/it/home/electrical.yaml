@@ -112,7 +112,7 @@ fan:
   rhyme: dottore
   describe: L'apparecchio con le pale che muove l'aria.
   sentence: Acceso sulla scrivania, fa volare i fogli.
-  phrase: Girano le pale del…
+  phrase: Che caldo! Faccio girare le pale del…
   answers:
     function: a rinfrescarsi
     when: d'estate
@@ -147,7 +147,7 @@ thermostat:
   nearRhyme: apostolo
   describe: Il comando a muro che regola il riscaldamento.
   sentence: D'inverno si imposta su venti gradi.
-  phrase: Fa freddo in casa, alzo il…
+  phrase: Regolo la temperatura di casa con il…
   answers:
     function: a regolare il riscaldamento
     location: sul muro

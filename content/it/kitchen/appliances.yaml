@@ -100,7 +100,7 @@ mixer:
   phrase: Farina e uova girano nella mia nuova…
   answers:
     category: un elettrodomestico
-    parts: ciotola e gancio
+    parts: ciotola e frusta
     who: il pasticciere
     function: a mescolare gli ingredienti
 
@@ -133,7 +133,7 @@ coffee-maker:
   rhyme: bandiera
   describe: L'apparecchio che prepara la bevanda scura del mattino.
   sentence: Quando borbotta, il profumo riempie la cucina.
-  phrase: Appena sveglio, preparo la…
+  phrase: Metto acqua e miscela macinata nella…
   answers:
     when: al mattino
     location: in cucina

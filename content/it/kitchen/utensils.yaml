@@ -165,7 +165,7 @@ pizza-cutter:
   firstSound: r
   lastSound: a
   rhyme: padella
-  describe: L'utensile con la lama tonda che gira.
+  describe: L'utensile da cucina con la lama tonda che gira.
   sentence: Divide la margherita in spicchi.
   phrase: Faccio a spicchi la focaccia con la…
   answers:

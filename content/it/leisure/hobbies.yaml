@@ -131,7 +131,7 @@ thread:
   firstSound: f
   lastSound: o
   rhyme: chilo
-  describe: È lungo, sottile e serve per cucire.
+  describe: È di cotone, lungo e sottile, e serve per cucire.
   sentence: Si inumidisce per passarlo nella cruna.
   phrase: Ago e…
   answers:

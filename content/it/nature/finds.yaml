@@ -78,7 +78,7 @@ rock:
   rhyme: passo
   describe: Un pezzo duro e grigio di montagna.
   sentence: Gettato nello stagno, fa i cerchi nell'acqua.
-  phrase: Ho dormito come un…
+  phrase: Sul sentiero sono inciampato in un…
   answers:
     color: grigio
     location: sui sentieri

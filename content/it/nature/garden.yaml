@@ -179,7 +179,7 @@ birdhouse:
   text: casetta per uccelli
   gender: f
   article: la
-  accepted: [casetta, nido]
+  accepted: [casetta]
   syllables: 7
   firstSound: k
   lastSound: i

@@ -39,7 +39,7 @@ sunflower:
   syllables: 4
   firstSound: dʒ
   lastSound: e
-  nearRhyme: parole
+  rhyme: gole
   describe: L'alto fiore giallo che segue la luce.
   sentence: A luglio colora interi campi in Toscana.
   phrase: Olio di semi di…

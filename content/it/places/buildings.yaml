@@ -94,7 +94,7 @@ garage:
   accepted: [box, autorimessa]
   syllables: 2
   firstSound: g
-  lastSound: ʃ
+  lastSound: ʒ
   describe: Il locale di casa dove si tiene la macchina.
   sentence: Dietro la saracinesca finiscono anche bici e scatoloni.
   phrase: La sera metto la macchina in…
@@ -108,7 +108,7 @@ barn:
   text: fienile
   gender: m
   article: il
-  accepted: [fattoria, stalla, granaio]
+  accepted: [granaio]
   syllables: 3
   firstSound: f
   lastSound: e

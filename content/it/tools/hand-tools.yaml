@@ -130,7 +130,7 @@ crowbar:
   syllables: 5
   firstSound: p
   lastSound: o
-  rhyme: orco
+  nearRhyme: orco
   describe: La sbarra di ferro ricurva per forzare le porte.
   sentence: Schioda in un attimo il coperchio di una cassa.
   phrase: Il ladro forza la porta con il…

@@ -165,7 +165,7 @@ brick:
   rhyme: limone
   describe: Il blocco rosso per costruire i muri.
   sentence: Si posa sulla malta con la cazzuola.
-  phrase: Pesante come un…
+  phrase: Il muratore posa un altro…
   answers:
     function: a costruire i muri
     material: di terracotta

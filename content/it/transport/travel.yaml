@@ -98,7 +98,7 @@ traffic-cone:
   rhyme: buono
   describe: Il segnale arancione a punta che si posa sull'asfalto.
   sentence: Avvisa che ci sono lavori in corso.
-  phrase: Davanti alla buca l'operaio mette un…
+  phrase: Sull'asfalto, arancione e a punta, c'è un…
   answers:
     function: a segnalare i lavori
     color: arancione e bianco

@@ -56,7 +56,7 @@ export const it: Rules = {
       // The spelling does not tell ci-lie-gia from tri-an-go-lo.
       [/(?<!ˈ)i(?=ˈ?[aeouɛɔ])/g, "j"],
     ],
-    finals: { j: "i", w: "u", ʒ: "ʃ" },
+    finals: { j: "i", w: "u" },
     // oxfmt-ignore
     corrections: {
       amaca: "amˈaka", re: "rˈe", roulant: "rulˈan", salopette: "salopˈɛt",

@@ -1,0 +1,66 @@
+# `shown` must read as a sound, never as a letter's name. The voice says `phonemes`, and `keep`
+# cuts the sound out of that (see studio/voice/README.md).
+
+# A stop needs a short, neutral vowel after it to start a word. At the end of one it gets none.
+p:
+  first: { shown: /p/, phonemes: pˈə }
+  last: { shown: /p/, phonemes: ˈʌp, keep: release }
+b:
+  first: { shown: /b/, phonemes: bˈə }
+  last: { shown: /b/, phonemes: bˈə, keep: clipped }
+t:
+  first: { shown: /t/, phonemes: tˈə }
+  last: { shown: /t/, phonemes: ˈʌt, keep: release }
+d:
+  first: { shown: /d/, phonemes: dˈə }
+  last: { shown: /d/, phonemes: dˈə, keep: clipped }
+k:
+  first: { shown: /k/, phonemes: kˈə }
+  last: { shown: /k/, phonemes: ˈʌk, keep: release }
+g:
+  first: { shown: /g/, phonemes: ɡˈə }
+  last: { shown: /g/, phonemes: ɡˈə, keep: clipped }
+tʃ:
+  first: { shown: /ci/, phonemes: ʧˈə }
+  last: { shown: /ci/, phonemes: ˈʌʧ, keep: release }
+dʒ:
+  first: { shown: /gi/, phonemes: ʤˈə }
+  last: { shown: /gi/, phonemes: ʤˈə, keep: clipped }
+ts:
+  first: { shown: /ts/, phonemes: ʦˈə }
+  last: { shown: /ts/, phonemes: ˈʌʦ, keep: release }
+dz:
+  first: { shown: /dz/, phonemes: ʣˈə }
+  last: { shown: /dz/, phonemes: ʣˈə, keep: clipped }
+
+# These can be held.
+f: { shown: fff, phonemes: fˈə, keep: hiss }
+s: { shown: sss, phonemes: sˈə, keep: hiss }
+ʃ: { shown: /sci/, phonemes: ʃˈə, keep: hiss }
+v: { shown: vvv, phonemes: vˈə, keep: buzz }
+z: { shown: /s/ sonora, phonemes: zˈə, keep: buzz }
+ʒ: { shown: /ʒ/, phonemes: ʒˈə, keep: buzz }
+m:
+  first: { shown: mmm, phonemes: mˈə, keep: stretched }
+  last: { shown: mmm, phonemes: mˈə, keep: hum }
+n:
+  first: { shown: nnn, phonemes: nˈə, keep: stretched }
+  last: { shown: nnn, phonemes: nˈə, keep: hum }
+l:
+  first: { shown: lll, phonemes: lˈə, keep: stretched }
+  last: { shown: lll, phonemes: lˈə, keep: hum }
+
+# These are heard only on the way into a vowel.
+ɲ: { shown: /gn/, phonemes: ɲˈə }
+r: { shown: rrr, phonemes: rˈə }
+j: { shown: /i/, phonemes: jˈə }
+w: { shown: /u/, phonemes: wˈə }
+
+# Vowels.
+a: { shown: aaa, phonemes: ˈa }
+ɛ: { shown: èèè, phonemes: ˈɛ }
+e: { shown: eee, phonemes: ˈe }
+i: { shown: iii, phonemes: ˈi }
+ɔ: { shown: òòò, phonemes: ˈɔ }
+o: { shown: ooo, phonemes: ˈo }
+u: { shown: uuu, phonemes: ˈu }
