@@ -110,7 +110,7 @@ stadium:
   firstSound: s
   lastSound: o
   rhyme: armadio
-  describe: Il grande campo da calcio circondato da gradinate.
+  describe: Il grande campo sportivo circondato da gradinate.
   sentence: La domenica si riempie di cori e bandiere.
   phrase: I tifosi vanno allo…
   answers:
