@@ -8,9 +8,9 @@ mop:
   syllables: 4
 
 vacuum:
-  text: aspirer
-  accepted: [passer l'aspirateur]
-  syllables: 3
+  text: passer l'aspirateur
+  accepted: [aspirer]
+  syllables: 6
 
 iron:
   text: repasser

@@ -18,7 +18,7 @@ wink:
 
 sneeze:
   text: éternuer
-  syllables: 3
+  syllables: 4
 
 shout:
   text: crier

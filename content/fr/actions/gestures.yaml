@@ -18,7 +18,7 @@ pray:
 
 salute:
   text: saluer
-  syllables: 2
+  syllables: 3
 
 bow:
   text: s'incliner

@@ -91,7 +91,7 @@ hawk:
   text: faucon
   gender: m
   article: le
-  accepted: [buse, épervier, aigle]
+  accepted: [buse, épervier]
   syllables: 2
   firstSound: f
   lastSound: õ

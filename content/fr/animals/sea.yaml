@@ -71,7 +71,6 @@ lobster:
   text: homard
   gender: m
   article: le
-  accepted: [écrevisse]
   syllables: 2
   firstSound: ɔ
   lastSound: r

@@ -71,14 +71,13 @@ cheetah:
   text: guépard
   gender: m
   article: le
-  accepted: [léopard, panthère]
   syllables: 2
   firstSound: g
   lastSound: r
   rhyme: guitare
   describe: Le félin tacheté le plus rapide du monde.
   sentence: Il rattrape les gazelles à la course.
-  phrase: Courir aussi vite qu'un…
+  phrase: Le félin champion de vitesse, c'est le…
   answers:
     category: un félin
     action: ça court très vite
@@ -129,7 +128,7 @@ buffalo:
   rhyme: ballon
   describe: Un grand bovin bossu des plaines d'Amérique.
   sentence: Son troupeau fait trembler la prairie.
-  phrase: Les Indiens des plaines chassaient le…
+  phrase: Dans l'Ouest américain, on chassait le…
   answers:
     source: d'Amérique
     parts: une bosse, des cornes
@@ -162,7 +161,7 @@ kangaroo:
   lastSound: u
   rhyme: genou
   describe: Un animal d'Australie qui avance par bonds.
-  sentence: Son petit voyage dans une poche.
+  sentence: La mère porte son petit dans une poche.
   phrase: Faire des bonds comme un…
   answers:
     source: d'Australie

@@ -113,7 +113,7 @@ lipstick:
   rhyme: chèvre
   describe: Un bâton de maquillage pour la bouche.
   sentence: Il laisse une trace sur le verre.
-  phrase: Sur sa joue, un baiser plein de…
+  phrase: Sur la bouche, elle met du…
   answers:
     category: du maquillage
     wear: sur la bouche
@@ -163,7 +163,7 @@ perfume:
   syllables: 2
   firstSound: p
   lastSound: ẽ
-  rhyme: lapin
+  rhyme: brun
   describe: Un liquide qu'on vaporise pour sentir bon.
   sentence: On en met une goutte derrière l'oreille.
   phrase: Offrir un joli flacon de…

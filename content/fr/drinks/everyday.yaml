@@ -106,7 +106,7 @@ lemonade:
   text: citronnade
   gender: f
   article: la
-  accepted: [limonade, citron pressé]
+  accepted: [citron pressé]
   syllables: 3
   firstSound: s
   lastSound: d

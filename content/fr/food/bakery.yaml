@@ -43,7 +43,7 @@ muffin:
   rhyme: farine
   describe: Un petit gâteau américain bombé, aux myrtilles.
   sentence: On retire sa caissette avant de le manger.
-  phrase: Au salon de thé anglais, prendre un…
+  phrase: Aux myrtilles, dans sa caissette, un…
   answers:
     category: une pâtisserie
     taste: sucré

@@ -94,7 +94,7 @@ pomegranate:
   rhyme: salade
   describe: Un fruit à écorce, plein de grains rouges juteux.
   sentence: Son jus tache les doigts quand on l'ouvre.
-  phrase: Parsemer la salade de grains de…
+  phrase: Le fruit aux mille grains rouges, la…
   answers:
     category: un fruit
     color: rouge

@@ -55,7 +55,7 @@ turkey:
   text: dinde
   gender: f
   article: la
-  accepted: [poulet, poulet rôti]
+  accepted: [dinde rôtie]
   syllables: 1
   firstSound: d
   lastSound: d
@@ -98,7 +98,7 @@ ribs:
   rhyme: ressort
   describe: Une rangée d'os de cochon, charnus et grillés.
   sentence: On les ronge avec les doigts.
-  phrase: Caramélisés au miel, des…
+  phrase: Laqués au miel, on ronge les…
   answers:
     category: de la viande
     prepare: au barbecue

@@ -93,7 +93,7 @@ radish:
   rhyme: tapis
   describe: Une petite racine rose, croquante et piquante.
   sentence: On le croque avec du beurre et du sel.
-  phrase: Roses et croquants, une botte de…
+  phrase: Avec du beurre, croquer une botte de…
   answers:
     category: un légume
     color: rose et blanc

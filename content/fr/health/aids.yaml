@@ -43,7 +43,7 @@ cane:
   rhyme: banane
   describe: Un bâton à poignée qui aide à marcher.
   sentence: On l'accroche au dossier de la chaise.
-  phrase: Le vieux monsieur s'appuie sur sa…
+  phrase: Pour marcher, il s'appuie sur sa…
   answers:
     function: à marcher
     material: en bois

@@ -47,7 +47,7 @@ shower:
   answers:
     function: à se laver
     location: dans la salle de bains
-    parts: un pommeau, un rideau
+    parts: un pommeau, un robinet
     when: le matin
 
 sink:

@@ -44,7 +44,7 @@ blanket:
   rhyme: voiture
   describe: Une grande pièce de laine qui réchauffe le lit.
   sentence: On la pose sur ses genoux devant la télévision.
-  phrase: Se blottir sous une bonne…
+  phrase: En pure laine, sur le lit, une…
   answers:
     function: à tenir chaud
     material: en laine
@@ -161,7 +161,7 @@ nightstand:
   gender: f
   article: la
   accepted: [table de chevet, chevet]
-  syllables: 3
+  syllables: 4
   firstSound: t
   lastSound: i
   rhyme: pluie

@@ -200,7 +200,7 @@ mousetrap:
   rhyme: tapis
   describe: Une planchette à ressort qui attrape les rongeurs.
   sentence: La nuit, on l'entend claquer au grenier.
-  phrase: Mettre du gruyère sur le…
+  phrase: Contre les rongeurs, on pose un…
   answers:
     function: à attraper les rongeurs
     goesWith: du fromage

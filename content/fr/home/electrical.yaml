@@ -79,7 +79,7 @@ plug:
   lastSound: ʃ
   rhyme: biche
   describe: L'embout à broches au bout d'un fil électrique.
-  sentence: On tire sur elle pour débrancher l'appareil.
+  sentence: On la retire du mur pour débrancher l'appareil.
   phrase: Pour brancher, on enfonce la…
   answers:
     function: à brancher les appareils

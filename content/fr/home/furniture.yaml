@@ -77,7 +77,7 @@ stool:
   lastSound: ɛ
   rhyme: balai
   describe: Un siège tout simple, juste un rond sur des pieds.
-  sentence: Le pianiste règle sa hauteur avant de jouer.
+  sentence: On le glisse sous le comptoir de la cuisine.
   phrase: Au bar, perché sur un…
   answers:
     function: à s'asseoir

@@ -20,7 +20,7 @@ stove:
   text: cuisinière
   gender: f
   article: la
-  accepted: [gazinière, four]
+  accepted: [gazinière]
   syllables: 3
   firstSound: k
   lastSound: r

@@ -59,7 +59,7 @@ thermos:
   syllables: 2
   firstSound: t
   lastSound: s
-  nearRhyme: brosse
+  rhyme: brosse
   describe: Un récipient qui garde les boissons chaudes.
   sentence: En randonnée, son bouchon sert de gobelet.
   phrase: Emporter du café chaud dans un…

@@ -2,7 +2,7 @@ pot:
   text: marmite
   gender: f
   article: la
-  accepted: [faitout, casserole, cocotte]
+  accepted: [faitout, cocotte]
   syllables: 2
   firstSound: m
   lastSound: t
@@ -114,7 +114,7 @@ rolling-pin:
   rhyme: tapis
   describe: Un cylindre en bois pour aplatir les fonds de tarte.
   sentence: On le farine avant de s'en servir.
-  phrase: Étaler la tarte avec un…
+  phrase: Étaler le fond de tarte avec un…
   answers:
     material: en bois
     shape: en cylindre

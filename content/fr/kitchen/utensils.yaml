@@ -110,7 +110,7 @@ can-opener:
   lastSound: t
   rhyme: droite
   describe: L'ustensile qui découpe le couvercle des conserves.
-  sentence: On tourne sa molette autour du cassoulet.
+  sentence: On tourne sa molette, et le métal cède.
   phrase: Pour cette conserve, prêtez-moi votre…
   answers:
     category: un ustensile

@@ -167,7 +167,7 @@ pool-table:
   lastSound: r
   rhyme: guitare
   describe: Un jeu de boules sur une table verte.
-  sentence: On frotte la queue de craie avant de jouer.
+  sentence: On se penche pour viser la boule blanche.
   phrase: Sur le tapis vert, une partie de…
   answers:
     category: un jeu

@@ -217,7 +217,7 @@ tambourine:
   rhyme: lapin
   describe: Un cercle tendu de peau, garni de petites cymbales.
   sentence: Les enfants le secouent à la fête de l'école.
-  phrase: La danseuse agite son…
+  phrase: Faire tinter les petites cymbales du…
   answers:
     category: un instrument de musique
     shape: rond et plat

@@ -40,7 +40,7 @@ teddy-bear:
   syllables: 2
   firstSound: n
   lastSound: s
-  rhyme: bourse
+  rhyme: course
   describe: Un animal en tissu, brun et doux, à câliner.
   sentence: Tout usé, il suit l'enfant partout.
   phrase: Le petit s'endort avec son gros…
@@ -112,7 +112,7 @@ seesaw:
   rhyme: libellule
   describe: Une planche où l'un monte quand l'autre descend.
   sentence: Au square, le plus lourd reste en bas.
-  phrase: Chacun à un bout de la…
+  phrase: L'un monte, l'autre descend, sur la…
   answers:
     location: au parc
     who: les enfants

@@ -132,7 +132,7 @@ gate:
   rhyme: médaille
   describe: Les deux grands battants à l'entrée d'une propriété.
   sentence: Il grince quand le facteur arrive.
-  phrase: Pour sortir la voiture, ouvrez le…
+  phrase: Au bout de l'allée, ouvrir le grand…
   answers:
     material: en fer forgé
     location: à l'entrée du jardin

@@ -144,7 +144,7 @@ clover:
   firstSound: t
   lastSound: l
   nearRhyme: règle
-  describe: Une petite plante des prés à trois feuilles.
+  describe: Une petite plante à trois ou quatre feuilles.
   sentence: Quand il en a quatre, il porte bonheur.
   phrase: Chercher les quatre feuilles du…
   answers:

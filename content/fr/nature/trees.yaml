@@ -7,7 +7,7 @@ tree:
   lastSound: r
   nearRhyme: sabre
   describe: Un grand végétal avec un tronc et des branches.
-  sentence: L'été, on déjeune dans son ombre.
+  sentence: L'été, on déjeune à son ombre.
   phrase: Ce vieux chêne, quel bel…
   answers:
     parts: un tronc, des branches
@@ -90,7 +90,6 @@ stump:
   text: souche
   gender: f
   article: la
-  accepted: [tronc]
   syllables: 1
   firstSound: s
   lastSound: ʃ

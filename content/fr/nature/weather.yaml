@@ -2,7 +2,7 @@ cloud:
   text: nuage
   gender: m
   article: le
-  syllables: 1
+  syllables: 2
   firstSound: n
   lastSound: ʒ
   rhyme: fromage
@@ -72,7 +72,6 @@ tornado:
   text: tornade
   gender: f
   article: la
-  accepted: [cyclone]
   syllables: 2
   firstSound: t
   lastSound: d

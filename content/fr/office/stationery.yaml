@@ -199,8 +199,8 @@ folder:
   lastSound: e
   rhyme: panier
   describe: Une couverture cartonnée qui regroupe des papiers.
-  sentence: À la mairie, il y manque toujours une pièce.
-  phrase: Classer les papiers dans un…
+  sentence: On écrit un nom sur son onglet.
+  phrase: Il manque un justificatif à votre…
   answers:
     function: à ranger les papiers
     material: en carton

@@ -44,7 +44,7 @@ hospital:
   rhyme: cheval
   describe: Le grand bâtiment où l'on soigne les malades.
   sentence: On y rend visite à un proche opéré.
-  phrase: Vous serez opéré dans quel…
+  phrase: L'ambulance emmène le blessé dans quel…
   answers:
     happens: on y soigne
     who: les malades
@@ -107,7 +107,6 @@ barn:
   text: grange
   gender: f
   article: la
-  accepted: [ferme]
   syllables: 1
   firstSound: g
   lastSound: ʒ

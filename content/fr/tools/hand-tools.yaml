@@ -54,7 +54,6 @@ pliers:
   text: pince
   gender: f
   article: la
-  accepted: [tenaille]
   syllables: 1
   firstSound: p
   lastSound: s
@@ -107,7 +106,7 @@ chisel:
   text: ciseau à bois
   gender: m
   article: le
-  accepted: [ciseau, burin]
+  accepted: [ciseau]
   syllables: 4
   firstSound: s
   lastSound: a
@@ -142,7 +141,6 @@ clamp:
   text: serre-joint
   gender: m
   article: le
-  accepted: [étau]
   syllables: 2
   firstSound: s
   lastSound: ẽ

@@ -79,7 +79,7 @@ gear:
   rhyme: nuage
   describe: Un mécanisme de roues qui s'entraînent par leurs dents.
   sentence: On le voit tourner dans une vieille horloge.
-  phrase: Dans la pendule, l'horloger huile chaque…
+  phrase: Des roues crantées qui s'emboîtent, quel bel…
   answers:
     action: ça tourne
     material: en métal
@@ -130,7 +130,7 @@ spring:
   rhyme: store
   describe: Une spirale de métal qui reprend sa forme.
   sentence: On le sent dans un vieux matelas.
-  phrase: Bondir comme un…
+  phrase: Dans le vieux sommier grince un…
   answers:
     shape: en spirale
     material: en acier
@@ -147,7 +147,7 @@ magnet:
   rhyme: volant
   describe: Un objet qui attire le fer.
   sentence: Il tient la liste des courses sur le frigo.
-  phrase: Le fer est attiré par votre…
+  phrase: La ferraille est attirée par un énorme…
   answers:
     action: ça attire le fer
     shape: en fer à cheval

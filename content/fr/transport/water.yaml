@@ -38,7 +38,6 @@ canoe:
   text: canoë
   gender: m
   article: le
-  accepted: [barque, kayak]
   syllables: 3
   firstSound: k
   lastSound: e
