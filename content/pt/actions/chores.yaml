@@ -29,7 +29,7 @@ dig:
 
 rake:
   text: rastelar
-  accepted: [juntar folhas, varrer]
+  accepted: [juntar folhas]
   syllables: 3
 
 mow:

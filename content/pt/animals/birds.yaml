@@ -37,14 +37,13 @@ parrot:
   text: arara
   gender: f
   article: a
-  accepted: [papagaio]
   syllables: 3
   firstSound: a
   lastSound: a
   rhyme: cara
   describe: Ave grande e colorida, de bico curvo e cauda longa.
   sentence: Voa em casal, gritando, no Pantanal.
-  phrase: De tão bravo, ele ficou uma…
+  phrase: A prima grande do papagaio é a…
   answers:
     category: uma ave
     color: vermelho e azul
@@ -89,7 +88,7 @@ hawk:
   text: gavião
   gender: m
   article: o
-  accepted: [falcão, águia]
+  accepted: [falcão]
   syllables: 3
   firstSound: g
   lastSound: ãw

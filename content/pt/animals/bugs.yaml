@@ -193,7 +193,7 @@ grasshopper:
   text: gafanhoto
   gender: m
   article: o
-  accepted: [grilo, esperança]
+  accepted: [grilo]
   syllables: 4
   firstSound: g
   lastSound: u

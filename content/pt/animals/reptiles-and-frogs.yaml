@@ -38,7 +38,7 @@ lizard:
   text: lagarto
   gender: m
   article: o
-  accepted: [calango, camaleão, iguana]
+  accepted: [calango, camaleão]
   syllables: 3
   firstSound: l
   lastSound: u

@@ -71,7 +71,7 @@ cheetah:
   text: guepardo
   gender: m
   article: o
-  accepted: [leopardo, chita, onça]
+  accepted: [chita]
   syllables: 3
   firstSound: g
   lastSound: u

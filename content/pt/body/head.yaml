@@ -96,7 +96,7 @@ tongue:
   lastSound: a
   nearRhyme: pinga
   describe: Parte da boca que sente o sabor.
-  sentence: Você queima com café muito quente.
+  sentence: Fica ardendo com café muito quente.
   phrase: A palavra está na ponta da…
   answers:
     function: para sentir o gosto

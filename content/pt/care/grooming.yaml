@@ -26,7 +26,7 @@ hairbrush:
   nearRhyme: prova
   describe: Tem cabo e cerdas, e desembaraça os fios.
   sentence: Fica na penteadeira, perto do espelho.
-  phrase: No salão, usam secador e…
+  phrase: Ficou cabelo nas cerdas da…
   answers:
     function: para desembaraçar
     parts: cabo e cerdas

@@ -62,7 +62,7 @@ dentures:
   rhyme: altura
   describe: Sorriso postiço que se tira da boca.
   sentence: Passa a noite num copo com água.
-  phrase: O vovô espirrou e perdeu a…
+  phrase: Passei o creme fixador na…
   answers:
     function: para mastigar
     wear: na boca

@@ -77,7 +77,7 @@ tie:
   lastSound: a
   rhyme: batata
   describe: Tira de tecido com nó no colarinho.
-  sentence: A do noivo é cortada na festa.
+  sentence: Você afrouxa no fim do expediente.
   phrase: Foi de terno e…
   answers:
     wear: no pescoço

@@ -45,7 +45,7 @@ sweater:
   nearRhyme: repórter
   describe: Agasalho de tricô que se veste pela cabeça.
   sentence: Sai da gaveta quando o inverno chega.
-  phrase: A vovó tricotou um…
+  phrase: Tricotei a gola e as mangas do…
   answers:
     category: uma roupa
     when: no frio

@@ -144,7 +144,6 @@ milkshake:
   text: milk-shake
   gender: m
   article: o
-  accepted: [vitamina]
   syllables: 4
   firstSound: m
   lastSound: i

@@ -24,7 +24,7 @@ croissant:
   firstSound: k
   lastSound: ã
   rhyme: maçã
-  describe: Pão francês de massa folhada, em meia-lua.
+  describe: Pão de massa folhada, em forma de meia-lua.
   sentence: Na padaria, vem recheado de presunto e queijo.
   phrase: Em Paris, pedi café com um…
   answers:

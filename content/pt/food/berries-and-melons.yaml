@@ -19,7 +19,6 @@ raspberry:
   text: framboesa
   gender: f
   article: a
-  accepted: [amora]
   syllables: 4
   firstSound: f
   lastSound: a

@@ -77,7 +77,7 @@ cereal:
   firstSound: s
   lastSound: u
   rhyme: sal
-  describe: Flocos crocantes que se comem com leite.
+  describe: Alimento matinal crocante que se come com leite.
   sentence: Vai da caixa para a tigela de manhã.
   phrase: Comi uma barrinha de…
   answers:
@@ -142,7 +142,6 @@ butter:
   text: manteiga
   gender: f
   article: a
-  accepted: [margarina]
   syllables: 3
   firstSound: m
   lastSound: a

@@ -54,7 +54,6 @@ soup:
   text: sopa
   gender: f
   article: a
-  accepted: [canja]
   syllables: 2
   firstSound: s
   lastSound: a
@@ -78,7 +77,7 @@ salad:
   rhyme: escada
   describe: Prato frio de folhas e legumes crus.
   sentence: Você tempera com azeite e vinagre.
-  phrase: Arroz, feijão, bife e…
+  phrase: Com alface e tomate, fiz uma…
   answers:
     material: de alface e tomate
     goesWith: com azeite

@@ -41,7 +41,7 @@ peach:
   lastSound: u
   describe: Fruta de pele aveludada e caroço grande.
   sentence: Vem em calda, dentro da lata.
-  phrase: Pele macia como a de um…
+  phrase: Pele macia como casca de…
   answers:
     category: uma fruta
     feel: aveludada
@@ -178,8 +178,8 @@ mango:
   lastSound: a
   rhyme: pitanga
   describe: Fruta de polpa amarela, com fiapos e caroço.
-  sentence: Os antigos temiam misturar com leite.
-  phrase: Parece o cão chupando…
+  sentence: Pode ser rosa ou espada.
+  phrase: Diziam que fazia mal leite com…
   answers:
     category: uma fruta
     taste: doce

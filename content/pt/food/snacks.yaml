@@ -26,7 +26,7 @@ chips:
   rhyme: vinho
   describe: Petisco fino e crocante, vendido em pacote.
   sentence: O saquinho vem cheio de ar.
-  phrase: No recreio, abriu um pacote de…
+  phrase: Sabor queijo ou churrasco, um pacote de…
   answers:
     feel: crocante
     color: amarelo
@@ -168,7 +168,7 @@ olives:
   rhyme: sanfonas
   describe: Frutinhos verdes e salgados da oliveira.
   sentence: Aparecem na pizza e na empada.
-  phrase: Pizza portuguesa leva ovo, cebola e…
+  phrase: Verdes ou pretas, um vidro de…
   answers:
     color: verde
     taste: salgado

@@ -19,7 +19,7 @@ candy:
   text: balas
   gender: f
   article: as
-  accepted: [bala, bombons, confeitos]
+  accepted: [bala, confeitos]
   syllables: 2
   firstSound: b
   lastSound: s
@@ -30,7 +30,7 @@ candy:
   answers:
     taste: doce
     material: de açúcar
-    function: para chupar
+    function: para adoçar a boca
     size: pequeno
 
 lollipop:
@@ -43,7 +43,7 @@ lollipop:
   rhyme: apito
   describe: Doce duro e colorido, preso num palito.
   sentence: A criança lambe até pintar a língua.
-  phrase: A criança está lambendo um…
+  phrase: Bala com palito é…
   answers:
     taste: doce
     shape: redondo

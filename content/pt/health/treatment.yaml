@@ -9,7 +9,7 @@ pills:
   rhyme: vestidos
   describe: Medicamentos pequenos que se engolem com água.
   sentence: Você toma de oito em oito horas.
-  phrase: Comprei uma cartela de…
+  phrase: Na farmácia, comprei uma cartela de…
   answers:
     function: para tratar doenças
     location: na farmácia

@@ -54,7 +54,7 @@ quilt:
   text: colcha
   gender: f
   article: a
-  accepted: [colcha de retalhos, edredom]
+  accepted: [colcha de retalhos]
   syllables: 2
   firstSound: k
   lastSound: a

@@ -185,7 +185,7 @@ flyswatter:
   rhyme: roscas
   describe: Pazinha furada para acertar insetos.
   sentence: Você espera o bicho pousar e bate.
-  phrase: Acertei o inseto com o…
+  phrase: A pazinha de acertar insetos é o…
   answers:
     function: para acertar insetos
     material: de plástico

@@ -79,7 +79,7 @@ curtains:
   rhyme: piscina
   describe: Pano pendurado que cobre a janela.
   sentence: Balança quando o vento entra.
-  phrase: Para o sol entrar, abri a…
+  phrase: No varão da janela, pendurei a…
   answers:
     location: na janela
     material: de tecido

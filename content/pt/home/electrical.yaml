@@ -114,7 +114,7 @@ fan:
   rhyme: amor
   describe: Aparelho com hélice que refresca.
   sentence: Gira a noite toda no verão.
-  phrase: Que calor! Liga o…
+  phrase: Que calor! Ligue o…
   answers:
     function: para refrescar
     parts: hélice e grade

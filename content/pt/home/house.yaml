@@ -217,7 +217,7 @@ radiator:
   rhyme: amor
   describe: Aparelho que esquenta o quarto no inverno.
   sentence: No Sul, fica ligado nas noites geladas.
-  phrase: Que frio! Liga o…
+  phrase: Que frio! Ligue o…
   answers:
     function: para esquentar
     when: no frio

@@ -8,7 +8,7 @@ pot:
   lastSound: a
   rhyme: janela
   describe: Recipiente fundo onde se faz a comida.
-  sentence: Dizem que a velha faz comida boa.
+  sentence: Pode ser de barro ou de pressão.
   phrase: O arroz grudou no fundo da…
   answers:
     function: para cozinhar

@@ -182,7 +182,7 @@ chopsticks:
   rhyme: vizinhos
   describe: Par de varetas que serve de talher no Japão.
   sentence: Pegar arroz com eles exige prática.
-  phrase: Japonês come com dois…
+  phrase: Peguei o sushi com os dois…
   answers:
     function: para comer
     material: de madeira

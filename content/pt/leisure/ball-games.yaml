@@ -8,7 +8,7 @@ basketball:
   lastSound: i
   rhyme: raquete
   describe: É laranja, quica e vai para a cesta.
-  sentence: Jogadores bem altos disputam por ela.
+  sentence: É disputada por jogadores bem altos.
   phrase: Arremessei na cesta a…
   answers:
     color: laranja

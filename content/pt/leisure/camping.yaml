@@ -61,7 +61,7 @@ fishing-rod:
   rhyme: mar
   describe: Haste comprida com linha e anzol.
   sentence: Enverga quando o bicho morde a isca.
-  phrase: Fui ao rio com isca e…
+  phrase: Prendi a linha e o molinete na…
   answers:
     parts: linha, anzol e molinete
     location: na beira do rio

@@ -149,7 +149,7 @@ sewing-machine:
   rhyme: altura
   describe: Aparelho com agulha e pedal para fazer roupas.
   sentence: A avó fazia os vestidos da família nela.
-  phrase: Fiz a bainha na…
+  phrase: O alfaiate pisa no pedal da…
   answers:
     function: para fazer roupas
     parts: agulha e pedal

@@ -114,7 +114,7 @@ seesaw:
   rhyme: cachorra
   describe: Brinquedo em que um sobe e o outro desce.
   sentence: O mais pesado fica sempre embaixo.
-  phrase: A vida sobe e desce como uma…
+  phrase: Uma criança sobe e outra desce na…
   answers:
     location: no parquinho
     action: sobe e desce

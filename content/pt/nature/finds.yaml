@@ -44,7 +44,7 @@ shell:
   nearRhyme: colcha
   describe: Casca dura que o mar deixa na areia.
   sentence: As crianças juntam no baldinho.
-  phrase: A pérola nasce dentro da…
+  phrase: Ouvi o mar dentro de uma…
   answers:
     location: na praia
     feel: dura

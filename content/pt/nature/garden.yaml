@@ -114,7 +114,7 @@ fence:
   lastSound: a
   nearRhyme: perda
   describe: Fileira de ripas em volta do terreno.
-  sentence: Separa o seu quintal do vizinho.
+  sentence: Marca a divisa com o vizinho.
   phrase: O boi pulou a…
   answers:
     function: para fechar o terreno

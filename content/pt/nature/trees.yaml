@@ -90,7 +90,7 @@ stump:
   text: toco
   gender: m
   article: o
-  accepted: [cepo, tronco]
+  accepted: [cepo]
   syllables: 2
   firstSound: t
   lastSound: u

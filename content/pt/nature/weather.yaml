@@ -97,7 +97,7 @@ snowflake:
   rhyme: leve
   describe: Cristalzinho de gelo que cai do céu.
   sentence: Derrete assim que toca a mão.
-  phrase: Branquinho e leve como um…
+  phrase: Do céu gelado caiu, branquinho, um…
   answers:
     material: de gelo
     shape: de estrela

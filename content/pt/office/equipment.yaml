@@ -203,7 +203,7 @@ telephone:
   rhyme: trombone
   describe: Aparelho com fio para falar com quem está longe.
   sentence: Você tira do gancho e diz alô.
-  phrase: Está tocando! Atende o…
+  phrase: Está tocando! Atenda o…
   answers:
     function: para ligar para alguém
     noise: um toque alto

@@ -25,7 +25,7 @@ taxi:
   lastSound: i
   describe: Carro de praça que cobra pela corrida.
   sentence: Você faz sinal e ele encosta.
-  phrase: Ele é motorista de…
+  phrase: Paguei caro pela corrida de…
   answers:
     function: para levar passageiros
     color: amarelo
@@ -132,7 +132,7 @@ fire-truck:
   rhyme: coqueiros
   describe: Veículo vermelho que corre para apagar incêndios.
   sentence: Leva uma escada enorme em cima.
-  phrase: Para apagar o incêndio, chegou o…
+  phrase: No incêndio, ouvi a sirene do…
   answers:
     function: para apagar o fogo
     color: vermelho

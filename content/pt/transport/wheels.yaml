@@ -43,7 +43,7 @@ scooter:
   rhyme: raquete
   describe: Prancha com rodinhas e guidão.
   sentence: Um pé fica em cima e o outro empurra.
-  phrase: A criança dá impulso no…
+  phrase: De pé, segurando o guidão, andei de…
   answers:
     category: um brinquedo
     parts: guidão e rodinhas
