@@ -11,7 +11,8 @@ rewrites:
   # espeak turns the first vowel of "kiwi" into a glide, even when given its phonemes.
   - [kjw, kiw]
   # A phrase's last word is stressed, or it would be too short to carry the rise.
-  - ["vˌ?otʁ…$", vˈɔtʁ…]
+  - ["( [^ ˈ]*?)ˌ?([aeiouyɑɔɛøœə][^ ˈ]*…)$", $1ˈ$2]
+  - ["(?<=[nv]ˈ)o(?=tʁ…)", ɔ]
 
 # Words that espeak gets wrong: a pattern, then a spelling by ear or [[espeak's own phonemes]].
 respellings:
