@@ -19,7 +19,7 @@ import {
 } from "../kit";
 
 /** Lays a shape that faces the front on its back. */
-export const lying = (shape: Shape): Shape => shape.rotateX(-TURN / 4);
+export const faceUp = (shape: Shape): Shape => shape.rotateX(-TURN / 4);
 
 export const fromAxis = ({ x, z }: Point): number => Math.hypot(x, z);
 

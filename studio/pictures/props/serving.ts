@@ -15,7 +15,7 @@ import {
   warp,
   wood,
 } from "../kit";
-import { block, lying, polar } from "./foodShapes";
+import { block, faceUp, polar } from "./foodShapes";
 import { organic } from "./foodSurfaces";
 
 export const WHITE_CHINA = "#f4f2ec";
@@ -66,7 +66,7 @@ export function servingSpoon(surface = steel): Part {
     4
   );
   return part(
-    warp(lying(flat), (at) =>
+    warp(faceUp(flat), (at) =>
       at.setY(at.y - 0.14 * Math.max(0, 1 - (at.x / 0.52) ** 2 - (at.z / 0.36) ** 2))
     ),
     surface

@@ -23,7 +23,7 @@ import {
   block,
   fromAxis,
   heap,
-  lying,
+  faceUp,
   polar,
   pool,
   swollen,
@@ -191,11 +191,11 @@ export function omelet(): Part {
   return onPlate(
     2.2,
     group(
-      part(lying(puffed(outline, 0.18, 4)), cooked)
+      part(faceUp(puffed(outline, 0.18, 4)), cooked)
         .size(1, 1, 1.12)
         .at(0, 0.12, 0.1),
       filling,
-      part(lying(puffed(outline, 0.5, 1.2)), cooked)
+      part(faceUp(puffed(outline, 0.5, 1.2)), cooked)
         .turn(-8)
         .at(0, 0.34, -0.06),
       strewn("#2f7a1c", 40, 0.6, 0.07).size(1.6, 1, 0.8).at(0, 0.58, 0.2)

@@ -24,7 +24,7 @@ import {
   wood,
 } from "../../kit";
 import { roundSlice } from "../../props/cutProduce";
-import { arranged, bearing, block, fromAxis, lying, pool } from "../../props/foodShapes";
+import { arranged, bearing, block, fromAxis, faceUp, pool } from "../../props/foodShapes";
 import { baked, boneSurface, grilled, organic, sauce, tomatoSauce } from "../../props/foodSurfaces";
 import { basil, rosemary, strewn } from "../../props/greenery";
 import { onBoard, onPlate } from "../../props/serving";
@@ -46,7 +46,7 @@ export function steak(): Part {
     30
   );
   const cut = group(
-    part(lying(puffed(outline, 0.58, 4, 150)), grilled("#9a5026", "#54230f", 11)).at(0, 0.3),
+    part(faceUp(puffed(outline, 0.58, 4, 150)), grilled("#9a5026", "#54230f", 11)).at(0, 0.3),
     part(fat, organic("#d9a35c", "#7c3f16", 0.28, 0.05, 4)),
     part(bone, organic("#e0c498", "#a87848")).at(0, 0.03)
   );
