@@ -135,7 +135,7 @@ export const disc = (radius: number, depth: number, surface: Surface): Part =>
 
 export const satin: Surface = { color: "#b9bcc2", metalness: 0.92, roughness: 0.33 };
 /** Steel with streaks of light painted on: an upright wall has only the plain floor to reflect. */
-export const spun: Surface = {
+export const streakedSteel: Surface = {
   color: (_, normal) =>
     mix(
       "#5d6066",

@@ -48,7 +48,7 @@ export function thermometer(): Part {
       decal(
         1.2,
         0.44,
-        `<rect width="120" height="44" rx="6" fill="#b5c4a8" stroke="#444" stroke-width="4"/>${lettering(60, 34, 34, "98.6°F")}`
+        `<rect width="120" height="44" rx="6" fill="#b5c4a8" stroke="#444" stroke-width="4"/>${lettering(60, 26, 28, "37.0°C")}${lettering(60, 39, 13, "98.6°F")}`
       ).at(0.6, 0, 0.136),
       disc(0.12, 0.06, plastic("#1f7ac8")).at(1.4, 0, 0.13)
     ),
@@ -144,7 +144,7 @@ export function microscope(): Part {
 
 export function scale(): Part {
   const ticks = dialTicks(80, 70, { inset: 3, short: 7, long: 13, width: 1.2 });
-  const numbers = dialNumbers(80, 7, { radius: 51, size: 17, step: 40 });
+  const numbers = dialNumbers(80, 7, { radius: 51, size: 17, step: 30 });
   const footprint = group(
     part(
       slab(
@@ -175,7 +175,7 @@ export function scale(): Part {
         decal(
           1.6,
           1.6,
-          `${ticks}${numbers}${lettering(80, 110, 14, "lb")}<path d="M76,90 L80,14 L84,90 Z" fill="#d01c1c"/><circle cx="80" cy="80" r="6"/>`
+          `${ticks}${numbers}<path d="M76,90 L80,14 L84,90 Z" fill="#d01c1c"/><circle cx="80" cy="80" r="6"/>`
         ).at(0, 0, 0.104)
       ).at(0, 1.12, 0.25)
     ),

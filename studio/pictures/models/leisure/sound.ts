@@ -58,7 +58,7 @@ export function record(): Part {
     (index) =>
       `<circle r="${58 + index * 1.6}" fill="none" stroke="#050505" stroke-width="${index % 11 ? 0.55 : 2.4}"/>`
   );
-  const label = `<circle r="57" fill="#0b0b0c"/><circle r="49" fill="#c4231f"/><circle r="45" fill="none" stroke="#f0d58a"/>${lettering(0, -18, 13, "SIDE A", "#f7e9c0")}${lettering(0, 24, 9, "33⅓ RPM", "#f7e9c0")}`;
+  const label = `<circle r="57" fill="#0b0b0c"/><circle r="49" fill="#c4231f"/><circle r="45" fill="none" stroke="#f0d58a"/>${lettering(0, -16, 22, "A", "#f7e9c0")}${lettering(0, 28, 13, "33⅓", "#f7e9c0")}`;
   return part(turned(".045,-.012 1.5,-.012 1.5,.012 .045,.012", 0.005, 128), {
     print: svg(
       300,

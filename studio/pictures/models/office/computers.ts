@@ -20,7 +20,7 @@ import { black, decal, disc, lying, roundedPath, satin } from "../../props/manuf
 import { padded } from "../../props/upholstery";
 
 const KEYS =
-  "` 1 2 3 4 5 6 7 8 9 0 - = ←__ / Tab_ Q W E R T Y U I O P [ ] |_ / Caps__ A S D F G H J K L ; ' Enter__ / Shift___ Z X C V B N M , . ? Shift___ / Ctrl_ Alt_ ____________ Alt_ Ctrl_ ← →";
+  "` 1 2 3 4 5 6 7 8 9 0 - = ←__ / ⇥_ Q W E R T Y U I O P [ ] |_ / ⇪__ A S D F G H J K L ; ' ↵__ / ⇧___ Z X C V B N M , . ? ⇧___ / Ctrl_ Alt_ ____________ Alt_ Ctrl_ ← →";
 
 const keys = (): Part => keypad(KEYS, () => "#2b2c30");
 

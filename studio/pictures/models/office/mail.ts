@@ -13,7 +13,7 @@ import {
   wood,
 } from "../../kit";
 import { boxes, drawn } from "../../props/assembly";
-import { ground } from "../../props/furnishings";
+import { landscape } from "../../props/furnishings";
 import { decal, disc, lettering, lying } from "../../props/manufactured";
 
 export function envelope(): Part {
@@ -36,17 +36,11 @@ export function stamp(): Part {
     `l${x * 0.04},${y * 0.04} a.06,.06 0 0 0 ${x * 0.12},${y * 0.12} l${x * 0.04},${y * 0.04} `.repeat(
       count
     );
-  const stripes = drawn(
-    13,
-    (index) =>
-      `<rect x="20" y="${66 + index * 8}" width="150" height="8" fill="${index % 2 ? "#fff" : "#c0302f"}"/>`
+  const postmark = drawn(
+    4,
+    (line) =>
+      `<path d="M4,${14 + line * 15}q16,-12 32,0t32,0t32,0t32,0" fill="none" stroke="#26262b" stroke-width="2.5"/>`
   );
-  const stars = drawn(
-    50,
-    (index) =>
-      `<circle cx="${26 + ((index * 2) % 11) * 5.4}" cy="${71 + Math.floor((index * 2) / 11) * 5.8}" r="1.6" fill="#fff"/>`
-  );
-  const design = `${ground("#b7d3e8")}${stripes}<rect x="20" y="66" width="66" height="56" fill="#273f7d"/>${stars}${lettering(95, 48, 40, "USA", "#273f7d")}${lettering(138, 216, 40, "50¢", "#273f7d")}`;
   return lying(
     group(
       part(
@@ -56,7 +50,9 @@ export function stamp(): Part {
         ),
         matte("#fdfcf8")
       ),
-      decal(1.9, 2.3, design).at(0, 0, 0.017),
+      landscape(1.9, 2.3, { roughness: 0.8 }).at(0, 0, 0.017),
+      decal(0.7, 0.5, lettering(35, 44, 54, 50, "#fff")).at(0.55, 0.85, 0.02),
+      decal(1.4, 0.75, postmark).at(-0.72, -0.85, 0.02),
       part(box(2.9, 3.3, 0.02), matte("#b8966a")).at(0, 0, -0.03)
     ),
     70,

@@ -13,6 +13,7 @@ import {
   type Point,
   point,
   puffed,
+  random,
   rubber,
   sheet,
   slab,
@@ -129,18 +130,10 @@ export function rubberBand(): Part {
 }
 
 export function magnifyingGlass(): Part {
-  const words = [
-    "Once upon a time, in a small",
-    "town by the sea, there lived an",
-    "old man and his dog. Each day",
-    "they walked along the shore to",
-    "watch the boats come in, and",
-    "each night they sat by the fire.",
-  ];
-  const story =
-    ground("#f8f5ec") +
-    drawn(12, (line) => lettering(140, 30 + line * 20, 16, words[line % 6], "#555"));
-  const lens = `<clipPath id="lens"><circle cx="140" cy="140" r="96"/></clipPath><g clip-path="url(#lens)"><g transform="translate(-230 -230) scale(2.7)">${story}</g><circle cx="140" cy="140" r="96" fill="#8fc8e8" opacity=".22"/></g>`;
+  const figures = (): string => drawn(6, () => ` ${Math.floor(random(1000, 9999))}`);
+  const page =
+    ground("#f8f5ec") + drawn(12, (line) => lettering(140, 30 + line * 20, 16, figures(), "#555"));
+  const lens = `<clipPath id="lens"><circle cx="140" cy="140" r="96"/></clipPath><g clip-path="url(#lens)"><g transform="translate(-230 -230) scale(2.7)">${page}</g><circle cx="140" cy="140" r="96" fill="#8fc8e8" opacity=".22"/></g>`;
   const handle = group(
     part(turned("0,1 .1,1 .1,1.2 .16,1.25 .16,1.4 0,1.4"), steel),
     part(turned("0,1.4 .15,1.4 .2,2.7 .14,2.9 0,2.9", 0.1), glazed("#1c1a19"))
@@ -151,7 +144,7 @@ export function magnifyingGlass(): Part {
     handle.turn(0, 0, -130)
   );
   return lying(
-    group(decal(2.8, 2.8, story, { roughness: 0.8 }), tool.size(1.15).at(0.1, -0.15, 0.35)),
+    group(decal(2.8, 2.8, page, { roughness: 0.8 }), tool.size(1.15).at(0.1, -0.15, 0.35)),
     68,
     0
   );

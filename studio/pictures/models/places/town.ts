@@ -30,6 +30,7 @@ import {
 } from "../../props/architecture";
 import { steam } from "../../props/drinkware";
 import { ASPHALT, CONCRETE, outdoors, SEA, shrub } from "../../props/outdoors";
+import { pictogram } from "../../props/printing";
 import { car } from "../transport/cars";
 import { ambulance } from "../transport/serviceVehicles";
 
@@ -77,7 +78,7 @@ export function hospital(): Part {
   const sign = svg(
     100,
     14,
-    '<path d="M0,0H100V14H0Z" fill="#c4202a"/><text x="50" y="11" font-size="11" font-weight="bold" fill="#fff">EMERGENCY</text>'
+    `<path d="M0,0H100V14H0Z" fill="#c4202a"/><path d="M22,8H42l2,-2 2,4 3,-8 3,10 2,-4H78" fill="none" stroke="#fff" stroke-width="1.4" stroke-linejoin="round"/>${[12, 88].map((x) => pictogram(x, 7, 9, "cross", "#fff")).join("")}`
   );
   const wing = group(
     block(7, 12, 8, matte("#e6e2d8")),

@@ -38,7 +38,7 @@ import {
   lying,
   satin,
   sleeve,
-  spun,
+  streakedSteel,
 } from "../../props/manufactured";
 import { hammer, pliers, screwdriver, wrench } from "./hand-tools";
 
@@ -192,7 +192,7 @@ export function paint(): Part {
       turned(
         "0,0 1.24,0 1.24,.08 1.2,.08 1.2,2.34 1.25,2.36 1.24,2.43 1.16,2.42 1.15,2.35 1.08,2.35 1.07,2.42 1.03,2.42 1.03,2.1"
       ),
-      spun
+      streakedSteel
     ),
     sleeve(
       1.206,

@@ -30,7 +30,11 @@ export function tapeMeasure(): Part {
     part(slab(outline, 0.75, 0.12), rubber),
     part(slab(outline, 0.88, 0.1).scale(0.86, 0.86, 1), plastic(YELLOW)),
     disc(0.5, 0.91, black),
-    decal(0.9, 0.4, lettering(45, 31, 32, "25 ft", "#fff")).at(0, 0, 0.46),
+    decal(
+      0.9,
+      0.4,
+      '<path d="M12,6V34M78,6V34M18,20H72M28,10L18,20L28,30M62,10L72,20L62,30" fill="none" stroke="#fff" stroke-width="4"/>'
+    ).at(0, 0, 0.46),
     part(box(0.2, 0.45, 0.34, 0.06), plastic("#bf2320"))
       .at(1.05)
       .turn(0, 0, 35),

@@ -23,6 +23,7 @@ import {
 import { boxes, hoop, onCircle, radial, rods, row, spun } from "../../props/assembly";
 import { lamp } from "../../props/coachwork";
 import { black, decal, disc, lettering, roundedPath, satin } from "../../props/manufactured";
+import { pictogram } from "../../props/printing";
 
 export function tire(): Part {
   const tread = { ...rubber, color: "#26272a" };
@@ -116,12 +117,12 @@ export function gasPump(): Part {
     boxes("-.9,0,-.6 .9,.16,.6", stone("#9d9b94")),
     boxes("-.7,.1,-.42 .7,3.1,.42", paint, 0.16),
     boxes("-.58,1.85,.38 .58,2.9,.45", glazed("#f3f1e8"), 0.03),
-    decal(1.1, 0.9, readout(10, "$ 32.50") + readout(50, "10.00")).at(0, 2.38, 0.453),
-    [87, 89, 93].map((grade, index) =>
+    decal(1.1, 0.9, readout(10, "32.50") + readout(50, "10.00")).at(0, 2.38, 0.453),
+    ["#1c7c3c", "#e0a800", "#15181a"].map((grade, index) =>
       decal(
         0.3,
         0.3,
-        `<rect width="30" height="30" rx="4" fill="#f6c917"/>${lettering(15, 22, 19, grade)}`
+        `<rect width="30" height="30" rx="4" fill="${grade}"/>${pictogram(15, 15, 18, "drop", "#fff")}`
       ).at(index * 0.38 - 0.38, 1.55, 0.423)
     ),
     decal(

@@ -59,14 +59,13 @@ export function map(): Part {
   });
   const highways =
     "M70,0Q110,70 150,110T260,190T400,230M100,260Q130,180 150,110T300,60L400,30M260,300V190Q310,130 300,60V0";
-  const towns = Object.entries({
-    Fairview: "150,110",
-    Milton: "260,190",
-    Oakdale: "300,60",
-    Bayside: "102,255",
-  }).map(
-    ([name, place]) =>
-      `<g transform="translate(${place})"><circle r="5" fill="#fff" stroke="#222" stroke-width="2"/>${lettering(32, -8, 12, name)}</g>`
+  const towns = ["150,110", "260,190", "300,60", "102,255"].map(
+    (place) =>
+      `<circle transform="translate(${place})" r="7" fill="#fff" stroke="#222" stroke-width="3"/>`
+  );
+  const routes = Object.entries({ 4: "122,195", 12: "225,54", 27: "335,218" }).map(
+    ([route, place]) =>
+      `<g transform="translate(${place})"><rect x="-12" y="-8" width="24" height="16" rx="3" fill="#1f4d8f"/>${lettering(0, 5, 13, route, "#fff")}</g>`
   );
   const print = svg(
     400,
@@ -74,7 +73,7 @@ export function map(): Part {
     `<rect width="400" height="300" fill="#f0e8cc"/>
     <path d="M170,10q70,-20 90,20t-50,35t-40,-55M310,110q70,-30 80,30t-60,45t-20,-75M150,220q50,-30 80,10t-20,60t-60,-70" fill="#a5cf86"/>
     <g fill="none">${lanes}<path d="M60,170Q130,130 180,165T270,125T400,90" stroke="#62aede" stroke-width="6"/><path d="${highways}" stroke="#c9302a" stroke-width="5"/><path d="${highways}" stroke="#f6c544" stroke-width="1.6"/></g>
-    <path d="M0,0H45Q30,50 70,85T75,160T80,230T60,300H0Z" fill="#62aede"/>${towns.join("")}
+    <path d="M0,0H45Q30,50 70,85T75,160T80,230T60,300H0Z" fill="#62aede"/>${towns.join("")}${routes.join("")}
     <path d="M34,232l8,34 -8,-8 -8,8Z" fill="#1c2c48"/>${lettering(34, 228, 14, "N")}
     <rect width="400" height="300" fill="none" stroke="#fbfaf4" stroke-width="16"/>`
   );
