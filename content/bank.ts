@@ -28,6 +28,8 @@ const wordSchema = z.strictObject({
 
 const nounSchema = wordSchema
   .extend({
+    gender: z.enum(["m", "f"]).optional(),
+    article: text.optional(),
     firstSound: text,
     lastSound: text,
     rhyme: text.optional(),
@@ -67,7 +69,9 @@ const voiceSchema = z.strictObject({
   speakers: z.record(text, z.number()),
   speed: z.number().positive(),
   espeak: text,
+  passage: text,
   carrier: z.strictObject({ phonemes: text, pause: z.int().positive(), sequel: text }),
+  tail: z.int(),
   rewrites: z.array(z.tuple([z.string(), z.string()])).default([]),
   respellings: z.record(text, text).default({}),
 });

@@ -3,7 +3,9 @@ edition: 1
 speakers: { am_michael: 1 }
 speed: 0.85
 espeak: en-us
+passage: On Sunday we walked to the market for fresh bread, cheese and a few big oranges. Then the children played in the garden, just by the shed.
 carrier: { phonemes: ðə wˈɜɹd ɪz., pause: 10, sequel: pˈAʤ tˈɛn. }
+tail: 2
 
 # From espeak's IPA to the symbols that Kokoro's American voices learned.
 rewrites:

@@ -6,6 +6,7 @@ speed: 0.85
 espeak: fr-fr
 passage: Dimanche, nous sommes allés au marché pour du pain, du fromage et des oranges. Puis les enfants ont joué avec le chien dans la cour.
 carrier: { phonemes: lə mˈo ɛt., pause: 5, sequel: pwˈɛ̃ finˈal. }
+tail: 2
 
 rewrites:
   # espeak turns the first vowel of "kiwi" into a glide, even when given its phonemes.

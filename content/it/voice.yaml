@@ -5,6 +5,7 @@ speed: 0.85
 espeak: it
 passage: Domenica siamo andati al mercato per pane, formaggio e pesce. Poi i bambini hanno giocato con il cane in piazza, e la sera è piovuto.
 carrier: { phonemes: la parˈɔla ˈɛt., pause: 5, sequel: pˈunto finˈale. }
+tail: -7
 # Model-labelled. A grave accent marks an open e or o, and an acute one a closed one.
 respellings:
   # Loanwords.

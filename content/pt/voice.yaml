@@ -5,8 +5,10 @@ speed: 0.85
 espeak: pt-br
 passage: No domingo fomos à feira comprar pão, queijo e laranjas. Depois as crianças brincaram com o cachorro na rua, e à noite choveu.
 carrier: { phonemes: a pˌalˈavræ ɛt., pause: 5, sequel: pˈoŋtʊ finˈW. }
+tail: 4
 
 rewrites:
+  - [" ɛ([…?])$", " ˈɛ$1"]
   # Brazilians say an l that closes a syllable as w, which espeak misses in "sol" and "volta".
   - ["(?<=[ɔou])l(?![ˈˌaeiouyjæɐɛɔʊAIWY])", w]
   # An unstressed e or o is closed: almôndegas, arroxeada, felpudo, móvel.

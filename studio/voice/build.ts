@@ -24,6 +24,6 @@ await pMap(
     }
     advance();
   },
-  { concurrency: jobs }
+  { concurrency: 2 * jobs }
 );
 await booth.close();

@@ -32,3 +32,8 @@ export function extractGraph(file: Uint8Array, inputs: string[], outputs: string
   speedUpConvolutions(model.graph);
   return ModelProto.encode(model).finish();
 }
+
+export const findTensors = (file: Uint8Array, pattern: RegExp): string[] =>
+  (ModelProto.decode(file).graph?.node ?? [])
+    .flatMap((node) => node.output ?? [])
+    .filter((name) => pattern.test(name));

@@ -49,12 +49,16 @@ async function hearBatch(batch: Clip[], round: number) {
   });
 }
 
+/** One word missed in a sentence is mostly the recognizer's slip, and is not worth a new take. */
+function isDue({ key, role }: Clip, round: number): boolean {
+  const verdict = readVerdict(key);
+  const forgiven = role === "word" || ROUNDS[round].take === 0 ? 0 : 1;
+  return verdict ? verdict.rounds === round && verdict.missed.length > forgiven : round === 0;
+}
+
 async function hearAll(name: string, clips: Clip[]) {
   for (const round of ROUNDS.keys()) {
-    const due = clips.filter(({ key }) => {
-      const verdict = readVerdict(key);
-      return verdict ? verdict.rounds === round && verdict.missed.length > 0 : round === 0;
-    });
+    const due = clips.filter((clip) => isDue(clip, round));
     const advance = showProgress(`Hearing ${name}, round ${round + 1}`, due.length);
     const hear = (batch: Clip[]) => hearBatch(batch, round).then(() => advance(batch.length));
     await pMap(chunk(due, BATCH), hear, { concurrency: jobs });

@@ -8,13 +8,13 @@ const PEAK_DB = -1;
 const RAW = ["-f", "f32le", "-ar", String(SAMPLE_RATE), "-ac", "1"];
 
 export const milliseconds = (time: number) => Math.round((time * SAMPLE_RATE) / 1000);
-export const decibels = (level: number) => 10 ** (level / 20);
+const decibels = (level: number) => 10 ** (level / 20);
 
 export const loudness = (samples: Float32Array) =>
   Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
 
 /** Overlapping 15 ms slices, 5 ms apart, each with its middle sample's position and its level. */
-export function slices(samples: Float32Array, from = 0, to = samples.length) {
+function slices(samples: Float32Array, from = 0, to = samples.length) {
   const half = milliseconds(7.5);
   const found = [];
   for (let at = from + half; at + half <= Math.min(to, samples.length); at += milliseconds(5)) {
@@ -27,14 +27,14 @@ export function slices(samples: Float32Array, from = 0, to = samples.length) {
 export const quietest = (samples: Float32Array, from: number, to: number) =>
   slices(samples, from, to).reduce((best, next) => (next.level < best.level ? next : best));
 
-export const loudest = (samples: Float32Array) =>
+const loudest = (samples: Float32Array) =>
   slices(samples).reduce((best, next) => (next.level > best.level ? next : best));
 
 export const fade = (samples: Float32Array, rise: number, fall = rise) =>
   samples.map((sample, at) => sample * Math.min(1, at / rise, (samples.length - 1 - at) / fall));
 
 /** Drops the silence at both ends. The threshold is low enough to keep a faint /f/ or /θ/. */
-export function trim(samples: Float32Array): Float32Array {
+function trim(samples: Float32Array): Float32Array {
   const threshold = loudest(samples).level * decibels(-44);
   const heard = slices(samples).filter(({ level }) => level > threshold);
   if (heard.length === 0) {
@@ -78,9 +78,11 @@ export function encode(samples: Float32Array, kilobits: number): Buffer {
   return bytes;
 }
 
+export const samplesOf = (bytes: Buffer) => new Float32Array(new Uint8Array(bytes).buffer);
+
 export function decode(file: string): Float32Array {
   const bytes = execFileSync("ffmpeg", ["-v", "error", "-i", file, ...RAW, "-"], {
     maxBuffer: Infinity,
   });
-  return new Float32Array(Uint8Array.from(bytes).buffer);
+  return samplesOf(bytes);
 }

@@ -1,27 +1,26 @@
 import type { Voice } from "../../content/bank";
 import type { Line } from "../../content/lines";
 import type { Speak } from "./kokoro";
-import { phonemize } from "./phonemes";
 import { CUTS } from "./sounds";
-import { sayLeadIn, saySentence, sayWord } from "./speech";
+import { finished, say, unfinished } from "./speech";
 
-/** The ways to say a line. The listening check tries the later ones when the first is misheard. */
-export const TAKES = [
-  { pace: 1, carrier: false },
-  { pace: 0.88, carrier: true },
-  { pace: 1.12, carrier: true },
-];
+/** The pace of each take. The listening check tries the later ones when the first is misheard. */
+export const TAKES = [1, 0.88, 1.12];
 
-export async function perform(speak: Speak, voice: Voice, line: Line, take: number) {
-  const { pace, carrier } = TAKES[take];
-  const phonemes = phonemize(line, voice);
-  const speed = voice.speed * pace;
-  if (line.kind === "leadIn") {
-    return (await sayLeadIn(speak, phonemes, speed, voice.carrier)).samples;
-  }
-  if (line.kind === "sentence" && !carrier) {
-    return (await saySentence(speak, phonemes, speed)).samples;
-  }
-  const speech = await sayWord(speak, phonemes, speed, voice.carrier);
-  return line.keep ? CUTS[line.keep](speech) : speech.samples;
+export interface Order extends Pick<Line, "kind" | "keep"> {
+  voice: Voice;
+  /** The voice's passage and the line, both in Kokoro's symbols. */
+  passage: string;
+  phonemes: string;
+  take: number;
+}
+
+export async function perform(speak: Speak, { voice, kind, keep, phonemes, take }: Order) {
+  const speed = voice.speed * TAKES[take];
+  const script =
+    kind === "leadIn"
+      ? unfinished(phonemes, speed, voice.carrier.sequel)
+      : finished(phonemes, speed, voice.tail);
+  const speech = await say(speak, script, voice.carrier);
+  return keep ? CUTS[keep](speech) : speech.samples;
 }

@@ -8,7 +8,7 @@ import { CACHE, writeWhole } from "./paths";
 import { clipFile } from "./store";
 
 const verdictSchema = z.object({ missed: z.array(z.string()), rounds: z.int() });
-export type Verdict = z.infer<typeof verdictSchema>;
+type Verdict = z.infer<typeof verdictSchema>;
 
 /** A verdict is filed under the clip's bytes, so a clip that is made again is heard again. */
 const verdictFile = (key: string) =>
