@@ -12,7 +12,8 @@ import { z } from "zod";
 
 import { type Entry, readBank } from "../../content/bank";
 import { wordsOf } from "../../content/lines";
-import { areSameWord, plainLetters } from "../../test/bank/plurals";
+import { areSameWord } from "../../content/plurals";
+import { fold } from "../../therapy/text";
 import { type Language, LANGUAGES } from "../../therapy/vocabulary";
 import { writeContactSheets } from "../pictures/contactSheet";
 import { CACHE, PICTURES } from "../pictures/paths";
@@ -44,7 +45,7 @@ function stimulus(entry: Entry, kind: Kind): string | Buffer | false {
 }
 
 const bare = (text: string): string[] =>
-  wordsOf(plainLetters(text).replace(ARTICLES[language], "").replaceAll("'", " "));
+  wordsOf(fold(text).replace(ARTICLES[language], "").replaceAll("'", " "));
 
 /** The word or one of its accepted names, in the singular or the plural, however it is spaced. */
 function isRight({ text, accepted }: Entry, answer: string): boolean {

@@ -71,7 +71,7 @@ money:
   text: billets
   gender: m
   article: les
-  accepted: [argent, billets de banque, dollars]
+  accepted: [argent, billets de banque]
   syllables: 2
   firstSound: b
   lastSound: ɛ

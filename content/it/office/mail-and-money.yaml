@@ -73,7 +73,7 @@ money:
   text: soldi
   gender: m
   article: i
-  accepted: [banconote, denaro, dollari]
+  accepted: [banconote, denaro]
   syllables: 2
   firstSound: s
   lastSound: i

@@ -3,7 +3,8 @@ import { memoize } from "es-toolkit";
 import { wordsOf } from "../../../content/lines";
 import type { Language } from "../../../therapy/vocabulary";
 import type { Rules } from "../languages/rules";
-import { areSameWord, plainLetters } from "../plurals";
+import { areSameWord } from "../../../content/plurals";
+import { fold } from "../../../therapy/text";
 
 /** How a language builds its words. Each list is parted by spaces. */
 interface WordBuilding {
@@ -24,7 +25,7 @@ export function hintFinder(language: Language, building: WordBuilding): Rules["h
   const functionWords = new Set(wordsOf(building.functionWords));
   const endings = ["", ...wordsOf(building.endings)].flatMap((ending) => [ending, `${ending}s`]);
   const heads = wordsOf(building.heads);
-  const lookalikes = building.lookalikes.split(/\s+/).map((pair) => plainLetters(pair).split("/"));
+  const lookalikes = building.lookalikes.split(/\s+/).map((pair) => fold(pair).split("/"));
 
   const contentWords = (text: string) =>
     wordsOf(text)
@@ -64,11 +65,11 @@ export function hintFinder(language: Language, building: WordBuilding): Rules["h
     !areLookalikes([one, other]);
 
   return (text, target) => {
-    const name = plainLetters(target);
-    const whole = contentWords(target).map(plainLetters);
+    const name = fold(target);
+    const whole = contentWords(target).map(fold);
     const telling = [...whole, ...whole.flatMap(compoundParts)];
     return contentWords(text).filter((written) => {
-      const word = plainLetters(written);
+      const word = fold(written);
       return (
         telling.some((part) => areRelated(word, part)) ||
         compoundParts(word).some((part) => areRelated(part, name))

@@ -105,10 +105,10 @@ function ruledPaper(width: number, height: number, drawing = ""): Part {
 }
 
 export function ruler(): Part {
-  const marks = drawn(97, (index) => {
-    const length = [8, 4, 2].filter((every) => index % every === 0).length * 5 + 8;
-    const x = 12 + index * 4;
-    return `<rect x="${x - 0.6}" width="1.2" height="${length}"/>${index > 0 && index % 8 === 0 ? lettering(x - 1, 43, 17, index / 8) : ""}`;
+  const marks = drawn(101, (index) => {
+    const length = [10, 5].filter((every) => index % every === 0).length * 6 + 11;
+    const x = 12 + index * 3.84;
+    return `<rect x="${x - 0.6}" width="1.2" height="${length}"/>${index > 0 && index % 10 === 0 ? lettering(x - 1, 43, 17, index / 10) : ""}`;
   });
   return lying(
     group(

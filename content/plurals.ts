@@ -1,5 +1,4 @@
-import { fold } from "../../therapy/text";
-import type { Language } from "../../therapy/vocabulary";
+import type { Language } from "../therapy/vocabulary";
 
 // oxfmt-ignore
 const PLURALS: Record<Language, [singular: RegExp, plural: string][]> = {
@@ -13,8 +12,6 @@ const PLURALS: Record<Language, [singular: RegExp, plural: string][]> = {
   ],
   fr: [[/$/, "s"], [/u$/, "ux"], [/ai?l$/, "aux"], [/^oeil$/, "yeux"]],
 };
-
-export const plainLetters = (text: string) => fold(text).replaceAll("œ", "oe");
 
 /** A word in plain letters, and whatever its plural could be. */
 export const formsOf = (word: string, language: Language) => [
