@@ -46,7 +46,9 @@ const soundSchema = z.strictObject({
   shown: text,
   phonemes: text,
   /** Which part of the spoken `phonemes` is the sound. Left out, all of it is. */
-  keep: z.enum(["hiss", "hum", "buzz", "stretched", "clipped", "release", "vowel"]).optional(),
+  keep: z
+    .enum(["hiss", "hum", "buzz", "held", "stretched", "clipped", "release", "vowel"])
+    .optional(),
 });
 const soundsSchema = z.record(
   text,

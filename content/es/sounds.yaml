@@ -46,8 +46,8 @@ r: { shown: rrr, phonemes: rˈə }
 w: { shown: /u/, phonemes: wˈə }
 
 # Vowels.
-a: { shown: aaa, phonemes: ˈa }
-e: { shown: eee, phonemes: ˈe }
-i: { shown: iii, phonemes: ˈi }
-o: { shown: ooo, phonemes: ˈo }
-u: { shown: uuu, phonemes: ˈu }
+a: { shown: aaa, phonemes: ˈa, keep: held }
+e: { shown: eee, phonemes: ˈe, keep: held }
+i: { shown: iii, phonemes: ˈi, keep: held }
+o: { shown: ooo, phonemes: ˈo, keep: held }
+u: { shown: uuu, phonemes: ˈu, keep: held }

@@ -53,16 +53,16 @@ w: { shown: /oue/, phonemes: wˈə }
 ɥ: { shown: /u/, phonemes: ɥˈə }
 
 # Vowels.
-a: { shown: aaa, phonemes: ˈa }
-ɛ: { shown: èèè, phonemes: ˈɛ }
-e: { shown: ééé, phonemes: ˈe }
-i: { shown: iii, phonemes: ˈi }
-ɔ: { shown: /o/, phonemes: ˈɔ }
-o: { shown: ooo, phonemes: ˈo }
-u: { shown: ou, phonemes: ˈu }
-y: { shown: uuu, phonemes: ˈy }
-ø: { shown: eu, phonemes: ˈø }
-œ: { shown: œu, phonemes: ˈœ }
+a: { shown: aaa, phonemes: ˈa, keep: held }
+ɛ: { shown: èèè, phonemes: ˈɛ, keep: held }
+e: { shown: ééé, phonemes: ˈe, keep: held }
+i: { shown: iii, phonemes: ˈi, keep: held }
+ɔ: { shown: /o/, phonemes: ˈɔ, keep: held }
+o: { shown: ooo, phonemes: ˈo, keep: held }
+u: { shown: ou, phonemes: ˈu, keep: held }
+y: { shown: uuu, phonemes: ˈy, keep: held }
+ø: { shown: eu, phonemes: ˈø, keep: held }
+œ: { shown: œu, phonemes: ˈœ, keep: held }
 ã: { shown: an, phonemes: ˈɑ̃ }
 ẽ: { shown: in, phonemes: ˈɛ̃ }
 õ: { shown: on, phonemes: ˈɔ̃ }

@@ -57,10 +57,10 @@ j: { shown: /i/, phonemes: jˈə }
 w: { shown: /u/, phonemes: wˈə }
 
 # Vowels.
-a: { shown: aaa, phonemes: ˈa }
-ɛ: { shown: èèè, phonemes: ˈɛ }
-e: { shown: eee, phonemes: ˈe }
-i: { shown: iii, phonemes: ˈi }
-ɔ: { shown: òòò, phonemes: ˈɔ }
-o: { shown: ooo, phonemes: ˈo }
-u: { shown: uuu, phonemes: ˈu }
+a: { shown: aaa, phonemes: ˈa, keep: held }
+ɛ: { shown: èèè, phonemes: ˈɛ, keep: held }
+e: { shown: eee, phonemes: ˈe, keep: held }
+i: { shown: iii, phonemes: ˈi, keep: held }
+ɔ: { shown: òòò, phonemes: ˈɔ, keep: held }
+o: { shown: ooo, phonemes: ˈo, keep: held }
+u: { shown: uuu, phonemes: ˈu, keep: held }

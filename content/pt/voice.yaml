@@ -8,6 +8,9 @@ carrier: { phonemes: a pˌalˈavræ ɛt., pause: 5, sequel: pˈoŋtʊ finˈW. }
 tail: 4
 
 rewrites:
+  # The voice drops a last r unless it is a tap.
+  - ["r(?=[ .,:?!…]|$)", ɾ]
+  # A last "é" must be stressed to be heard.
   - [" ɛ([…?])$", " ˈɛ$1"]
   # Brazilians say an l that closes a syllable as w, which espeak misses in "sol" and "volta".
   - ["(?<=[ɔou])l(?![ˈˌaeiouyjæɐɛɔʊAIWY])", w]

@@ -2,12 +2,19 @@ import Tinypool from "tinypool";
 
 import type { Bank } from "../../content/bank";
 import type { Line } from "../../content/lines";
+import type { Clip } from "./catalog";
 import { phonemize } from "./phonemes";
 import { decode, encode, master, samplesOf } from "./signal";
 import type { Order } from "./takes";
 
 /** Words and sounds are copied by the listener, so they keep the high frequencies of /s/ and /f/. */
-const KILOBITS: Record<Line["kind"], number> = { word: 32, sound: 48, sentence: 22, leadIn: 22 };
+const KILOBITS: Record<Clip["role"], number> = {
+  sound: 48,
+  word: 32,
+  question: 22,
+  cue: 22,
+  answer: 22,
+};
 
 /** In dBFS RMS. Breath alone, made as loud as a vowel, would be harsh. */
 const levelOf = ({ keep }: Line) => (keep === "hiss" || keep === "release" ? -26 : -20);
@@ -32,10 +39,10 @@ export function openBooth({ voice, recordings }: Bank, jobs: number) {
   }
 
   return {
-    async make(line: Line, take = 0): Promise<Buffer> {
+    async make({ line, role }: Clip, take = 0): Promise<Buffer> {
       const recording = recordings.get(line.text);
       const samples = recording ? decode(recording) : await say(line, take);
-      return encode(master(samples, levelOf(line)), KILOBITS[line.kind]);
+      return encode(master(samples, levelOf(line)), KILOBITS[role]);
     },
     close: () => pool.destroy(),
   };

@@ -15,11 +15,11 @@ const booth = openBooth(bank, jobs);
 const advance = showProgress("Speaking", missing.length);
 await pMap(
   missing,
-  async ({ key, line }) => {
+  async (clip) => {
     try {
-      writeWhole(clipFile(key), await booth.make(line));
+      writeWhole(clipFile(clip.key), await booth.make(clip));
     } catch (error) {
-      console.error(`Could not make "${line.text}": ${String(error)}`);
+      console.error(`Could not make "${clip.line.text}": ${String(error)}`);
       process.exitCode = 1;
     }
     advance();

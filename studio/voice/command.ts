@@ -21,19 +21,23 @@ export function startCommand() {
       language: { type: "string" },
       jobs: { type: "string" },
       alone: { type: "string" },
+      rounds: { type: "string" },
+      check: { type: "string" },
       role: { type: "string", multiple: true },
     },
   });
-  const { language, jobs, role, alone } = z
+  const { language, jobs, role, ...listening } = z
     .object({
       language: z.enum(LANGUAGES).default("en"),
       jobs: z.coerce.number().int().min(1).default(availableParallelism()),
       alone: z.coerce.number().int().min(1).optional(),
+      rounds: z.coerce.number().int().min(1).optional(),
+      check: z.enum(["packed", "single"]).default("packed"),
       role: z.array(z.enum(ROLES)).default([...ROLES]),
     })
     .parse(values);
   restoreClips(language);
-  return { bank: readBank(CONTENT, language), jobs, roles: role, alone };
+  return { bank: readBank(CONTENT, language), jobs, roles: role, ...listening };
 }
 
 /** Returns a function to call as steps are done. It prints a line every ten seconds. */

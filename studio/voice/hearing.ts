@@ -15,6 +15,8 @@ export interface Listener {
   model: "whisper-base" | "whisper-small";
   /** The most clips heard in a row. Company helps a recognizer, so 1 is the hardest test. */
   together: number;
+  /** Whisper was made for 30. Fewer are quicker, and a little less sure. */
+  seconds?: number;
 }
 
 const transcriptSchema = z.object({ clips: z.int(), text: z.string() });
@@ -48,11 +50,12 @@ function compare(written: string[], heard: string[], voice: Voice): boolean[] {
 /** The words of each clip that a recognizer, which is never shown the text, fails to hear. */
 export async function missedWords(
   { language, voice }: Bank,
-  { model, together }: Listener,
+  { model, together, seconds = 30 }: Listener,
   clips: { file: string; text: string }[]
 ): Promise<string[][]> {
   const { stdout } = await promisify(execFile)(PYTHON, [
     path.join(import.meta.dirname, "recognize.py"),
+    `--seconds=${seconds}`,
     path.join(SOURCES, model),
     language,
     String(together),

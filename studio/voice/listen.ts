@@ -11,59 +11,61 @@ import { type Listener, missedWords } from "./hearing";
 import { writeWhole } from "./paths";
 import { clipFile, hasClip } from "./store";
 import { TAKES } from "./takes";
-import { readVerdict, writeVerdict } from "./verdicts";
+import { openVerdicts } from "./verdicts";
 
 const BATCH = 100;
 const QUICK: Listener = { model: "whisper-base", together: 25 };
 const CAREFUL: Listener = { model: "whisper-small", together: 25 };
+const SINGLE: Listener = { model: "whisper-small", together: 1, seconds: 4 };
 
+const everyTake = (listener: Listener) => TAKES.map((_, take) => ({ listener, take }));
+
+const { bank, jobs, roles, alone, rounds, check } = startCommand();
 /** A clip goes on to the next round only while a word of it is missed. Take 0 is the clip itself. */
-const ROUNDS = [
-  { listener: QUICK, take: 0 },
-  ...TAKES.map((_, take) => ({ listener: CAREFUL, take })),
-];
-
-const { bank, jobs, roles, alone } = startCommand();
+const ROUNDS =
+  check === "single" ? everyTake(SINGLE) : [{ listener: QUICK, take: 0 }, ...everyTake(CAREFUL)];
+const verdicts = openVerdicts(check);
 const booth = openBooth(bank, jobs);
 
 async function hearBatch(batch: Clip[], round: number) {
   const { listener, take } = ROUNDS[round];
-  const takes = await pMap(batch, async ({ key, line }) => {
+  const takes = await pMap(batch, async (clip) => {
+    const { key, line } = clip;
     if (take === 0) {
       return { key, text: line.text, file: clipFile(key) };
     }
     const file = clipFile(`${key}-retake`);
-    writeWhole(file, await booth.make(line, take));
+    writeWhole(file, await booth.make(clip, take));
     return { key, text: line.text, file };
   });
   const results = await missedWords(bank, listener, takes);
   takes.forEach(({ key, file }, index) => {
-    const before = readVerdict(key)?.missed;
+    const before = verdicts.read(key)?.missed;
     const isBetter = !before || results[index].length < before.length;
     if (isBetter) {
       renameSync(file, clipFile(key));
     } else if (take > 0) {
       rmSync(file);
     }
-    writeVerdict(key, { missed: isBetter ? results[index] : before, rounds: round + 1 });
+    verdicts.write(key, { missed: isBetter ? results[index] : before, rounds: round + 1 });
   });
 }
 
 /** One word missed in a sentence is mostly the recognizer's slip, and is not worth a new take. */
 function isDue({ key, role }: Clip, round: number): boolean {
-  const verdict = readVerdict(key);
+  const verdict = verdicts.read(key);
   const forgiven = role === "word" || ROUNDS[round].take === 0 ? 0 : 1;
   return verdict ? verdict.rounds === round && verdict.missed.length > forgiven : round === 0;
 }
 
 async function hearAll(name: string, clips: Clip[]) {
-  for (const round of ROUNDS.keys()) {
+  for (const round of ROUNDS.slice(0, rounds).keys()) {
     const due = clips.filter((clip) => isDue(clip, round));
     const advance = showProgress(`Hearing ${name}, round ${round + 1}`, due.length);
     const hear = (batch: Clip[]) => hearBatch(batch, round).then(() => advance(batch.length));
     await pMap(chunk(due, BATCH), hear, { concurrency: jobs });
   }
-  return clips.map(({ key }) => readVerdict(key)?.missed ?? []);
+  return clips.map(({ key }) => verdicts.read(key)?.missed ?? []);
 }
 
 /** Lists the misses, and returns the rates. */

@@ -27,7 +27,7 @@ function slices(samples: Float32Array, from = 0, to = samples.length) {
 export const quietest = (samples: Float32Array, from: number, to: number) =>
   slices(samples, from, to).reduce((best, next) => (next.level < best.level ? next : best));
 
-const loudest = (samples: Float32Array) =>
+export const loudest = (samples: Float32Array) =>
   slices(samples).reduce((best, next) => (next.level > best.level ? next : best));
 
 export const fade = (samples: Float32Array, rise: number, fall = rise) =>

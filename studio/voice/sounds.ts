@@ -2,7 +2,7 @@ import { maxBy, mean, range } from "es-toolkit";
 
 import type { Sound } from "../../content/bank";
 import type { Speech } from "./kokoro";
-import { fade, loudness, milliseconds, quietest } from "./signal";
+import { fade, loudest, loudness, milliseconds, quietest } from "./signal";
 
 const GRAIN = milliseconds(24);
 const HOP = GRAIN / 2;
@@ -52,6 +52,11 @@ const hum = ({ samples, starts: [vowel] }: Speech) =>
 export const CUTS: Record<NonNullable<Sound["keep"]>, (speech: Speech) => Float32Array> = {
   hiss,
   hum,
+
+  held({ samples }) {
+    const { at: peak } = loudest(samples);
+    return swell(stretch(samples, HELD, (at) => peak + milliseconds((30 * at) / HELD - 15)));
+  },
 
   buzz({ samples, starts }) {
     const reach = milliseconds(0.5);

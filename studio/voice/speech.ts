@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { median, range } from "es-toolkit";
 
 import type { Voice } from "../../content/bank";
 import { FRAME, type Script, type Speak, type Speech } from "./kokoro";
@@ -15,6 +15,10 @@ const LOWEST_VOICED_HERTZ = 60;
 const RISE_SEMITONES = 2;
 const RISE_STEPS = milliseconds(300) / (FRAME / 2);
 
+const withStop = (phonemes: string) => (/[.?!]$/.test(phonemes) ? phonemes : `${phonemes}.`);
+const isVoiced = (hertz: number) => hertz > LOWEST_VOICED_HERTZ;
+const medianPitch = (pitch: Float32Array) => median([...pitch].filter(isVoiced));
+
 /**
  * Kokoro slurs the first sound of an utterance. So a line is planned after a carrier, and silence
  * is decoded in the carrier's place. The script and the result know nothing of it.
@@ -26,6 +30,8 @@ export async function say(
 ): Promise<Speech> {
   const space = carrier.phonemes.length;
   const first = space + 1;
+  // The carrier's voicing, left in its closure, would turn a /p/ into a /b/.
+  const isVoiceless = /^[ptk]/.test(script.phonemes);
   const { samples, starts } = await speak({
     phonemes: `${carrier.phonemes} ${script.phonemes}`,
     speed: script.speed,
@@ -33,10 +39,15 @@ export async function say(
       frames.set([carrier.pause, ONSET], space - 1);
       script.retime?.(frames.subarray(first));
     },
-    retune: (pitch, all) => script.retune?.(pitch, all.slice(first)),
+    retune(pitch, all) {
+      script.retune?.(pitch, all.slice(first));
+      if (isVoiceless) {
+        pitch.fill(0, 2 * all[space], 2 * all[first]);
+      }
+    },
     frames: (all) => [...SILENT_FRAMES, ...script.frames(all.slice(first))],
   });
-  const cut = starts[space];
+  const cut = starts[space] + (isVoiceless ? (ONSET / 2) * FRAME : 0);
   // A vowel that starts abruptly is heard as having a stop before it.
   const rise = OPENING_VOWEL.test(script.phonemes) ? ONSET * FRAME : FRAME;
   return {
@@ -46,11 +57,29 @@ export async function say(
 }
 
 export const finished = (phonemes: string, speed: number, tail: number): Script => ({
-  phonemes: /[.?!]$/.test(phonemes) ? phonemes : `${phonemes}.`,
+  phonemes: withStop(phonemes),
   speed,
   frames(starts) {
     const [last, stop] = starts.slice(-3);
     return range(starts[0] - ONSET, Math.max(stop + tail, last + LEAST_LAST_PHONEME));
+  },
+});
+
+/** With a sequel that is never voiced, the last syllable stays crisp. */
+export const followed = (phonemes: string, speed: number, sequel: string): Script => ({
+  phonemes: `${withStop(phonemes)} ${sequel}`,
+  speed,
+  frames: (starts) => range(starts[0] - ONSET, starts[withStop(phonemes).length - 1] + 1),
+});
+
+/** Halves every fall below the median pitch, since a low ending creaks. */
+export const lifted = (script: Script): Script => ({
+  ...script,
+  retune(pitch) {
+    const middle = medianPitch(pitch);
+    pitch.set(
+      pitch.map((hertz) => (isVoiced(hertz) ? Math.max(hertz, (hertz + middle) / 2) : hertz))
+    );
   },
 });
 
@@ -68,14 +97,12 @@ export function unfinished(phonemes: string, speed: number, sequel: string): Scr
       range(lastWord, pause).forEach((at) => (frames[at] = Math.round(frames[at] * DRAWL))),
     frames: (starts) => range(starts[0] - ONSET, starts[pause]),
     retune(pitch, starts) {
-      const spoken = pitch.subarray(2 * starts[0], 2 * starts[pause]);
-      const voiced = spoken.filter((hertz) => hertz > LOWEST_VOICED_HERTZ).toSorted();
-      const median = voiced[Math.floor(voiced.length / 2)];
+      const middle = medianPitch(pitch.subarray(2 * starts[0], 2 * starts[pause]));
       const rise = 2 * starts[lastWord];
       for (let step = rise; step < pitch.length; step++) {
         const semitones = RISE_SEMITONES * Math.min(1, (step - rise) / RISE_STEPS);
-        if (pitch[step] > LOWEST_VOICED_HERTZ) {
-          pitch[step] = median * 2 ** (semitones / 12);
+        if (isVoiced(pitch[step])) {
+          pitch[step] = middle * 2 ** (semitones / 12);
         }
       }
     },

@@ -2,10 +2,14 @@ import type { Voice } from "../../content/bank";
 import type { Line } from "../../content/lines";
 import type { Speak } from "./kokoro";
 import { CUTS } from "./sounds";
-import { finished, say, unfinished } from "./speech";
+import { finished, followed, lifted, say, unfinished } from "./speech";
 
-/** The pace of each take. The listening check tries the later ones when the first is misheard. */
-export const TAKES = [1, 0.88, 1.12];
+/** The ways to say a line. The listening check tries the later ones when the first is misheard. */
+export const TAKES = [
+  { pace: 1, ending: "plain" },
+  { pace: 0.8, ending: "followed" },
+  { pace: 1.1, ending: "lifted" },
+] as const;
 
 export interface Order extends Pick<Line, "kind" | "keep"> {
   voice: Voice;
@@ -16,11 +20,15 @@ export interface Order extends Pick<Line, "kind" | "keep"> {
 }
 
 export async function perform(speak: Speak, { voice, kind, keep, phonemes, take }: Order) {
-  const speed = voice.speed * TAKES[take];
-  const script =
-    kind === "leadIn"
-      ? unfinished(phonemes, speed, voice.carrier.sequel)
-      : finished(phonemes, speed, voice.tail);
+  const { pace, ending } = TAKES[take];
+  const speed = voice.speed * pace;
+  const plain = finished(phonemes, speed, voice.tail);
+  const script = {
+    plain,
+    lifted: lifted(plain),
+    followed: followed(phonemes, speed, voice.carrier.sequel),
+    leadIn: unfinished(phonemes, speed, voice.carrier.sequel),
+  }[kind === "leadIn" ? kind : ending];
   const speech = await say(speak, script, voice.carrier);
   return keep ? CUTS[keep](speech) : speech.samples;
 }

@@ -11,13 +11,16 @@ const verdictSchema = z.object({ missed: z.array(z.string()), rounds: z.int() })
 type Verdict = z.infer<typeof verdictSchema>;
 
 /** A verdict is filed under the clip's bytes, so a clip that is made again is heard again. */
-const verdictFile = (key: string) =>
-  path.join(CACHE, "verdicts", `${key}-${digest(readFileSync(clipFile(key)))}.json`);
-
-export function readVerdict(key: string): Verdict | undefined {
-  const file = verdictFile(key);
-  return existsSync(file) ? verdictSchema.parse(JSON.parse(readFileSync(file, "utf8"))) : undefined;
+export function openVerdicts(check: string) {
+  const fileOf = (key: string) =>
+    path.join(CACHE, check, `${key}-${digest(readFileSync(clipFile(key)))}.json`);
+  return {
+    read(key: string): Verdict | undefined {
+      const file = fileOf(key);
+      return existsSync(file)
+        ? verdictSchema.parse(JSON.parse(readFileSync(file, "utf8")))
+        : undefined;
+    },
+    write: (key: string, verdict: Verdict) => writeWhole(fileOf(key), JSON.stringify(verdict)),
+  };
 }
-
-export const writeVerdict = (key: string, verdict: Verdict) =>
-  writeWhole(verdictFile(key), JSON.stringify(verdict));
