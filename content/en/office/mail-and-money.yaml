@@ -68,7 +68,7 @@ money:
   answers:
     function: buying things
     location: in a wallet
-    color: green
+    source: the bank
     material: paper
 
 coins:
