@@ -1,5 +1,8 @@
+import { readdirSync } from "node:fs";
+
 import type { ExpoConfig } from "expo/config";
 
+import permissions from "./locales/en/permissions.json";
 import { version } from "./package.json";
 
 const PAPER = "#EFEAE0";
@@ -8,6 +11,8 @@ const TEAL = "#14565A";
 
 /** A debug build loads its code from the dev server, so it alone may use the network. */
 const needsNetwork = process.env.SAYABLE_DEBUG_BUILD === "1";
+
+const languages = readdirSync(`${__dirname}/locales`).filter((name) => /^[a-z]{2}$/.test(name));
 
 const config: ExpoConfig = {
   name: "Sayable",
@@ -21,6 +26,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
   updates: { enabled: false },
+  locales: Object.fromEntries(
+    languages.map((code) => [code, `./locales/${code}/permissions.json`])
+  ),
   ios: {
     bundleIdentifier: "org.sayable.app",
     supportsTablet: true,
@@ -50,12 +58,12 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "Sayable uses the camera so that you can practice with your own photos.",
-        photosPermission:
-          "Sayable opens the photo that you choose, so that you can practice with it.",
+        cameraPermission: permissions.ios.NSCameraUsageDescription,
+        photosPermission: permissions.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
+    ["expo-localization", { supportedLocales: { ios: languages } }],
     "expo-mail-composer",
     "./plugins/withoutCloudBackup.js",
     [

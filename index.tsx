@@ -3,13 +3,13 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
+import { keptOffline } from "./device/browser/offline";
 import { createRealDevices } from "./device/realDevices";
 import { Sayable } from "./Sayable";
 
-if (Platform.OS === "web" && !__DEV__ && isSecureContext) {
-  void navigator.serviceWorker.register("/sw.js");
-}
-
 const devices = createRealDevices();
+if (Platform.OS === "web" && !__DEV__ && isSecureContext) {
+  devices.languages = keptOffline(devices.languages);
+}
 
 registerRootComponent(() => <Sayable devices={devices} />);

@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { APP_PORT, DEMO_PORT, launchOptions } from "./test/browser/support/chromium";
+import { APP_PORT, BARE_PORT, DEMO_PORT, launchOptions } from "./test/browser/support/chromium";
 
 const serve = (folder: string, port: number) => ({
   command: `serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port} ${folder}`,
@@ -28,5 +28,9 @@ export default defineConfig({
     { name: "bench", testDir: "test/bench", testMatch: "*.bench.ts", timeout: 1_200_000 },
     { name: "screenshots", testDir: "test/screenshots", testMatch: "*.ts" },
   ],
-  webServer: [serve("dist", APP_PORT), serve("dev/dist", DEMO_PORT)],
+  webServer: [
+    serve("dist", APP_PORT),
+    serve("dev/dist", DEMO_PORT),
+    serve("test/bench/bare/dist", BARE_PORT),
+  ],
 });

@@ -1,17 +1,20 @@
 import { Redirect } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
-import { Choices } from "../components/form";
+import { Choices, languageOptions } from "../components/form";
 import { Column, Halves, Section } from "../components/layout";
 import { Overview, WordProgress } from "../components/progress";
 import { WithHistory } from "../components/report";
 import { ListScreen } from "../components/screen";
 import { SendButtons } from "../components/send";
 import { useClientName, useRouteClient } from "../hooks/useClient";
+import { useAppSelector } from "../hooks/useStore";
 import { progressDocument } from "../therapy/documents/progressDocument";
+import { languagesOf } from "../therapy/history";
 import { type Period, PERIODS, progressOf } from "../therapy/progress";
+import type { Language } from "../therapy/vocabulary";
 
 export default function ProgressRoute() {
   const { t } = useTranslation();
@@ -19,9 +22,12 @@ export default function ProgressRoute() {
   const clientId = useRouteClient();
   const name = useClientName(clientId ?? null);
   const [period, setPeriod] = useState<Period>("all");
+  const [chosen, choose] = useState<Language>();
+  const current = useAppSelector((state) => state.pack.language);
   const [now] = useState(() => new Date());
-  // The chart is painted first, and the words below it follow.
-  const isPainted = useDeferredValue(true, false);
+
+  // A list shows nothing until it has measured its rows, so they wait for the chart.
+  const [hasChart, setHasChart] = useState(false);
   if (clientId === undefined) {
     return <Redirect href="/" />;
   }
@@ -29,13 +35,23 @@ export default function ProgressRoute() {
   return (
     <WithHistory title={t("progress.title")} clientId={clientId}>
       {(history) => {
-        const progress = progressOf(history, period, now);
+        const languages = languagesOf(history);
+        const language = chosen ?? languages[0] ?? current;
+        const progress = progressOf(history, language, period, now);
         return (
           <ListScreen
             title={t("progress.title")}
             subtitle={name}
             header={
-              <Column $gap={20}>
+              <Column $gap={20} onLayout={() => setHasChart(true)}>
+                {languages.length > 1 && (
+                  <Choices
+                    columns={Math.min(languages.length, isRoomy ? 5 : 2)}
+                    options={languageOptions(t, languages)}
+                    chosen={language}
+                    onTap={choose}
+                  />
+                )}
                 <Halves
                   first={
                     <Choices
@@ -52,10 +68,12 @@ export default function ProgressRoute() {
                 {progress.words.length > 0 && <Section heading={t("progress.words")} />}
               </Column>
             }
-            items={isPainted ? progress.words : []}
+            items={hasChart ? progress.words : []}
             itemHeight={92}
             columns={isRoomy ? 2 : 1}
-            renderItem={(record) => <WordProgress record={record} clientId={clientId} />}
+            renderItem={(record) => (
+              <WordProgress record={record} about={{ part: "practice", language, clientId }} />
+            )}
           />
         );
       }}

@@ -4,25 +4,35 @@ import { useTranslation } from "react-i18next";
 
 import { CueSequence } from "../components/cue-sequence";
 import { Dialog } from "../components/dialog";
-import { CheckRow, Choices, LinkRow, PlainRow, RowLabel, Stepper } from "../components/form";
+import { CheckRow, Choices, LinkRow, Stepper } from "../components/form";
+import { LanguageChoice } from "../components/language";
 import { Group, Halves, Inset } from "../components/layout";
 import { ScrollScreen } from "../components/screen";
 import { SpokenRow } from "../components/session";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { usePrepared, useVoice } from "../hooks/useVoice";
+import { selectBuiltInsById } from "../store/selectors";
 import { HANDS, type Settings, settingsChanged, wordsSwitched } from "../store/settings";
+import type { ContentPack } from "../therapy/contentPack";
 import { CUE_WAITS } from "../therapy/setup";
+import { isBuiltInId } from "../therapy/word";
+
+const sampleOf = ({ words }: ContentPack) => words[0].cues[0];
 
 export default function SettingsRoute() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const voice = useVoice();
-  const { language, slowSpeech, cueSequence, autoCueSeconds, enabledOverrides, hand } =
-    useAppSelector((state) => state.settings);
-  const builtIns = useAppSelector((state) => state.pack.words);
+  const { slowSpeech, cueSequence, autoCueSeconds, enabledOverrides, hand } = useAppSelector(
+    (state) => state.settings
+  );
+  const sample = useAppSelector((state) => sampleOf(state.pack));
   const [isResetting, setResetting] = useState(false);
-  const [sample] = builtIns[0].cues;
-  const offIds = builtIns.map(({ id }) => id).filter((id) => enabledOverrides[id] === false);
+
+  const offIds = Object.keys(enabledOverrides).filter(isBuiltInId);
+  const offCount = useAppSelector(
+    (state) => offIds.filter((id) => selectBuiltInsById(state)[id]).length
+  );
   const change = (changed: Partial<Settings>): void => void dispatch(settingsChanged(changed));
   usePrepared([sample.audio]);
 
@@ -36,14 +46,8 @@ export default function SettingsRoute() {
       <Halves
         first={
           <>
+            <LanguageChoice onSwitched={(pack) => voice.say(sampleOf(pack).audio)} />
             <Group heading={t("settings.voice")}>
-              <PlainRow>
-                <RowLabel
-                  icon="language"
-                  label={t(`languages.${language}`)}
-                  detail={t("settings.language")}
-                />
-              </PlainRow>
               <CheckRow
                 icon="slow"
                 label={t("settings.slow")}
@@ -75,7 +79,7 @@ export default function SettingsRoute() {
               <LinkRow
                 icon="again"
                 label={t("settings.reset")}
-                detail={t("settings.wordsOff", { count: offIds.length })}
+                detail={t("settings.wordsOff", { count: offCount })}
                 onTap={() => setResetting(true)}
               />
               <LinkRow

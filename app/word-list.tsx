@@ -10,7 +10,7 @@ import { ListTile, useWordSearch } from "../components/words";
 import { goBack } from "../hooks/navigation";
 import { useClientName, useRouteClient } from "../hooks/useClient";
 import { useAppSelector } from "../hooks/useStore";
-import { selectAudience } from "../store/selectors";
+import { selectAudience, selectListSize } from "../store/selectors";
 import type { ClientId } from "../therapy/client";
 import { isAvailable } from "../therapy/pool";
 import { NOUN_CATEGORIES } from "../therapy/vocabulary";
@@ -22,10 +22,10 @@ export default function WordListRoute() {
 
 function WordList({ clientId }: { clientId: ClientId }) {
   const { t } = useTranslation();
-  const { width } = useTheme().layout;
+  const { width, textScale } = useTheme().layout;
   const name = useClientName(clientId);
   const audience = useAppSelector((state) => selectAudience(state, clientId));
-  const { wordList } = audience;
+  const count = useAppSelector((state) => selectListSize(state, clientId));
   const { found, renderSearch } = useWordSearch(NOUN_CATEGORIES);
   // The list as it was when asked for, so that a picture does not vanish from under the finger.
   const [chosen, setChosen] = useState<string[]>();
@@ -37,7 +37,7 @@ function WordList({ clientId }: { clientId: ClientId }) {
     <ListScreen
       title={t("sources.list")}
       subtitle={name}
-      status={t("wordList.chosen", { count: wordList.length })}
+      status={t("wordList.chosen", { count })}
       action={{ icon: "check", label: t("common.done"), onTap: goBack }}
       header={renderSearch(
         <Choice
@@ -45,13 +45,13 @@ function WordList({ clientId }: { clientId: ClientId }) {
           icon="list"
           label={t("wordList.onlyChosen")}
           checked={Boolean(chosen)}
-          onTap={() => setChosen(chosen ? undefined : wordList)}
+          onTap={() => setChosen(chosen ? undefined : audience.wordList)}
         />
       )}
       empty={<EmptyState icon="search" title={t("words.noMatch")} body={t("words.noMatchHint")} />}
       items={words}
       itemHeight={140}
-      columns={Math.min(6, Math.floor(width / 124))}
+      columns={Math.min(6, Math.floor(width / (124 * Math.sqrt(textScale))))}
       renderItem={(word) => <ListTile word={word} clientId={clientId} />}
     />
   );

@@ -1,4 +1,4 @@
-/** Code points in the Material Symbols font, each beside its name there. */
+/** Code points and names in Material Symbols. After a change, run `npm run glyphs` in studio/. */
 export const GLYPHS = {
   back: 0xe5c4, // arrow_back
   next: 0xe5c8, // arrow_forward

@@ -1,13 +1,12 @@
 import { AtkinsonHyperlegibleNext_400Regular } from "@expo-google-fonts/atkinson-hyperlegible-next/400Regular";
 import { AtkinsonHyperlegibleNext_600SemiBold } from "@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold";
-import { MaterialSymbols_400Regular } from "@expo-google-fonts/material-symbols/400Regular";
 import { SourceSerif4_600SemiBold } from "@expo-google-fonts/source-serif-4/600SemiBold";
 
 export const FONTS = {
   SayableTitle: SourceSerif4_600SemiBold,
   SayableText: AtkinsonHyperlegibleNext_400Regular,
   SayableStrong: AtkinsonHyperlegibleNext_600SemiBold,
-  SayableIcons: MaterialSymbols_400Regular,
+  SayableIcons: require("../assets/icons.ttf"),
 };
 
 /** `mostScale` is how far the system's text size may enlarge it. */
@@ -17,6 +16,9 @@ const face = (family: keyof typeof FONTS, size: number, lineHeight: number, most
   lineHeight,
   mostScale,
 });
+
+/** Text in a space of fixed size grows no more than this, and on a small phone not at all. */
+export const BOXED_SCALE = 1.2;
 
 export const TYPE = {
   brand: face("SayableTitle", 34, 42, 1),

@@ -1,5 +1,6 @@
 import { type ContentPack, contentPackSchema, type PackWord } from "../therapy/contentPack";
 import { CUE_KINDS, CUE_LEVELS, MEANING_PROMPTS, PARTS, PROMPTS } from "../therapy/vocabulary";
+import { imageOf } from "../therapy/word";
 import type { Bank, Entry, Noun } from "./bank";
 import type { Line } from "./lines";
 
@@ -57,7 +58,7 @@ function promptsOf(bank: Bank, noun: Noun, keyOf: KeyOf): PackWord["prompts"] {
 export function wordRecord(bank: Bank, entry: Entry, keyOf: KeyOf): PackWord {
   const { id, text, accepted, type, category, syllables, phonemes } = entry;
   const audio = keyOf({ kind: "word", text, phonemes });
-  const word = { id, text, accepted, type, category, syllables, image: `img/${id}.webp`, audio };
+  const word = { id, text, accepted, type, category, syllables, image: imageOf(id), audio };
   if (entry.type !== "noun") {
     return { ...word, parts: ["flashcards"], cues: [], prompts: [] };
   }

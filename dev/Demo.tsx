@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button, StyleSheet, Switch, Text, View } from "react-native";
 
 import { COLORS } from "../constants/colors";
-import { loadContent } from "../device/content";
+
 import type { Devices } from "../device/devices";
 import { Sayable } from "../Sayable";
 import { storeSampleCaseload } from "./sampleCaseload";
@@ -18,7 +18,7 @@ export function Demo({ real }: { real: Devices }) {
 
   async function open(): Promise<void> {
     if (chosen.includes(SAMPLE_CASELOAD)) {
-      await storeSampleCaseload(real, (await loadContent.en()).pack, {
+      await storeSampleCaseload(real, await real.languages.load(real.languages.preferred()), {
         clients: 3,
         reportsEach: 28,
       });

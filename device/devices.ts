@@ -1,5 +1,7 @@
 import type { Crop, Size } from "../therapy/crop";
 import type { Letter } from "../therapy/documents/document";
+import type { Language } from "../therapy/vocabulary";
+import type { Content } from "./content";
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -68,6 +70,12 @@ export interface Mail {
   byHand?: { copy(letter: Letter): Promise<void>; download(letter: Letter): void };
 }
 
+export interface Languages {
+  /** The one to start in, until the user has chosen. */
+  preferred(): Language;
+  load(language: Language): Promise<Content>;
+}
+
 /** Everything outside the app that it touches. The entry point hands these in. */
 export interface Devices {
   storage: KeyValueStorage;
@@ -75,6 +83,7 @@ export interface Devices {
   audio: Audio;
   photos: Photos;
   mail: Mail;
+  languages: Languages;
   /** Where the app can be open twice: takes the stored data over from any other window. */
   claim?(onLost: () => void): Promise<void>;
 }

@@ -5,8 +5,10 @@ import { createBrowserAudio } from "./browser/audio";
 import { claimBrowserStorage } from "./browser/claim";
 import { createBrowserFiles } from "./browser/files";
 import { browserMail } from "./browser/mail";
+
 import { browserPhotos } from "./browser/photos";
 import type { Devices } from "./devices";
+import { bundledLanguages } from "./languages";
 import { createPhoneAudio } from "./phone/audio";
 import { phoneFiles } from "./phone/files";
 import { phoneMail } from "./phone/mail";
@@ -20,6 +22,7 @@ export function createRealDevices(): Devices {
       audio: createBrowserAudio(),
       photos: browserPhotos,
       mail: browserMail,
+      languages: bundledLanguages,
       claim: claimBrowserStorage,
     };
   }
@@ -29,5 +32,6 @@ export function createRealDevices(): Devices {
     audio: createPhoneAudio(),
     photos: phonePhotos,
     mail: phoneMail,
+    languages: bundledLanguages,
   };
 }

@@ -3,7 +3,7 @@ import { compact, union, without } from "es-toolkit";
 import type { Content } from "./content";
 import type { Audio } from "./devices";
 
-export interface SpeakerState {
+interface SpeakerState {
   /** The clip that is playing, or about to. */
   speaking?: string;
   /** Clips that would not load or play when last tried. */
@@ -13,7 +13,7 @@ export interface SpeakerState {
 export type Speaker = ReturnType<typeof createSpeaker>;
 
 /** Says one clip at a time, by its key. A later request always silences an earlier one. */
-export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
+export function createSpeaker(audio: Audio, getContent: () => Content) {
   const listeners = new Set<() => void>();
   let state: SpeakerState = { failed: [] };
   let latestRequest = 0;
@@ -27,7 +27,8 @@ export function createSpeaker(audio: Audio, { pack, audioPacks }: Content) {
   }
 
   async function load(key: string): Promise<string> {
-    const [name, offset, length] = pack.clips[key];
+    const { clips, audioPacks } = getContent();
+    const [name, offset, length] = clips[key];
     return audio.load({ key, pack: audioPacks[name], offset, length });
   }
 

@@ -5,7 +5,13 @@ import { fromSnapshot, isFor, type Word } from "../therapy/word";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 /** Finds a trial's word. The Naming Test ignores customizations. */
-export function useWordFinder({ part, language, clientId }: Session): (trial: Trial) => Word {
+export function useWordFinder({
+  part,
+  language,
+  clientId,
+}: Pick<Session, "part" | "language" | "clientId">): (
+  trial: Pick<Trial, "wordId" | "text">
+) => Word {
   const words = useAppSelector(part === "test" ? selectBuiltInsById : selectWordsById);
   return ({ wordId, text }) => {
     const word = words[wordId];

@@ -27,7 +27,7 @@ export function usePrepared(clips: (string | undefined)[]): void {
   const keys = clips.join(" ");
   useEffect(() => {
     // After the paint, so that getting ready never holds up the picture.
-    const timer = setTimeout(() => speaker.prepare(keys.split(" ")), 50);
+    const timer = setTimeout(() => speaker.prepare(keys.split(" ")), 150);
     return () => clearTimeout(timer);
   }, [speaker, keys]);
 }

@@ -2,9 +2,8 @@ import { configureStore } from "@reduxjs/toolkit";
 import { difference, noop } from "es-toolkit";
 import { type PersistConfig, type Persistor, persistReducer, persistStore } from "redux-persist";
 
-import type { Content } from "../device/content";
-import { photoPath } from "../device/devices";
-import type { Language } from "../therapy/vocabulary";
+import { type Languages, photoPath } from "../device/devices";
+import { packLoaded } from "./pack";
 import { createArchive } from "./persistence/archive";
 import {
   createRecordStorage,
@@ -17,26 +16,23 @@ import { createWriteQueue } from "./persistence/writeQueue";
 import { writesSettled } from "./runtime";
 import { selectPhotosInUse } from "./selectors";
 import { recoverSessions } from "./sessionActions";
-import { settings } from "./settings";
+
 import { createReducer, type Services, type State } from "./state";
 import { sweepPhotos } from "./wordActions";
 
 /** Rejects, having written nothing, unless everything stored could be read. */
-export async function openStore(
-  stores: Stores,
-  loadContent: Record<Language, () => Promise<Content>>
-) {
+export async function openStore(stores: Stores, languages: Languages) {
   const { files } = stores;
   const records = await readRecords(stores);
-  const { language } = { ...settings.getInitialState(), ...records.slices.settings };
-  const content = await loadContent[language]();
+  const { language } = { language: languages.preferred(), ...records.slices.settings };
+  const content = await languages.load(language);
 
   const queue = createWriteQueue((hasFailures) => {
     if (hasFailures !== store.getState().runtime.hasUnsavedChanges) {
       store.dispatch(writesSettled(hasFailures));
     }
   });
-  const services: Services = { files, queue, archive: createArchive(files) };
+  const services: Services = { files, languages, queue, archive: createArchive(files) };
   const persistence: PersistConfig<State> & { deserialize: boolean } = {
     key: "root",
     storage: createRecordStorage(stores, queue, records),
@@ -46,7 +42,7 @@ export async function openStore(
     timeout: 0,
   };
   const store = configureStore({
-    reducer: persistReducer<State>(persistence, createReducer(content.pack)),
+    reducer: persistReducer<State>(persistence, createReducer(content)),
     // The development checks would walk the whole content pack on every tap.
     middleware: (defaults) =>
       defaults({
@@ -75,7 +71,8 @@ export async function openStore(
     }
   });
 
+  store.dispatch(packLoaded(content));
   store.dispatch(recoverSessions());
   store.dispatch(sweepPhotos()).catch(noop);
-  return { store, persistor, content };
+  return { store, persistor };
 }

@@ -9,11 +9,13 @@ import { DEFAULT_SETUPS, type Setup, type SetupPart, VERBS_ONLY } from "../thera
 import { fold } from "../therapy/text";
 import { customize, fromCustom, fromPack, isFor, type Word } from "../therapy/word";
 import type { State } from "./state";
-import { NEW_WORD, newDraftId } from "./words";
+import { draftIdOf, NEW_WORD, newDraftId, wordIdOfDraft } from "./words";
 
 const NO_PLAN: Plan = { setups: {}, wordList: [] };
 
 export const selectActiveClientId = (state: State): ClientId => state.settings.activeClientId;
+
+export const selectIsLeftHanded = (state: State): boolean => state.settings.hand === "left";
 
 export const selectClients = createSelector([(state: State) => state.clients], (clients) =>
   sortBy(
@@ -73,6 +75,12 @@ export const selectAudience = createSelector(
   })
 );
 
+/** A list follows its words' ids across languages, and counts those that the present one has. */
+export const selectListSize = (state: State, clientId: ClientId): number =>
+  selectPlan(state, clientId).wordList.filter(
+    (id) => selectWordsById(state)[id]?.language === state.pack.language
+  ).length;
+
 const rememberedPool = weakMapMemoize(eligibleWords);
 
 export const selectPool = (
@@ -114,9 +122,13 @@ export function selectUnfinishedWord(state: State, clientId: ClientId): string |
   if (newDraftId(clientId) in state.drafts) {
     return NEW_WORD;
   }
-  return Object.keys(state.drafts).find(
-    (id) => selectWordsById(state)[id] && isFor(state.drafts[id], clientId)
-  );
+  return Object.keys(state.drafts)
+    .map(wordIdOfDraft)
+    .find((id) => {
+      const word = selectWordsById(state)[id];
+      const draft = word && state.drafts[draftIdOf(word)];
+      return draft && isFor(draft, clientId);
+    });
 }
 
 export const selectPhotosInUse = createSelector(

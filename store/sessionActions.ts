@@ -2,7 +2,7 @@ import { compact, shuffle } from "es-toolkit";
 
 import type { ClientId } from "../therapy/client";
 import { canHidePicture } from "../therapy/cues";
-import { NO_HISTORY } from "../therapy/history";
+import { NO_HISTORY, wordRecords } from "../therapy/history";
 import { drawWords } from "../therapy/pool";
 import {
   endSession,
@@ -92,14 +92,14 @@ export const beginSession =
   async (dispatch, getState) => {
     const clientId = selectActiveClientId(getState());
     // Practice still starts when the history cannot be read: every word then counts as new.
-    const { words } =
+    const history =
       setup.order === "need"
         ? await dispatch(loadHistory(clientId)).catch(() => NO_HISTORY)
         : NO_HISTORY;
     const items = drawWords(
       selectPool(getState(), clientId, part, setup),
       setup,
-      words,
+      wordRecords(history, getState().pack.language),
       new Date()
     );
     dispatch(begin(part, clientId, setup, items));
@@ -108,11 +108,11 @@ export const beginSession =
 export const switchDeck =
   (session: Session): Thunk =>
   (dispatch, getState) => {
-    const { words } = selectHistory(getState(), session.clientId) ?? NO_HISTORY;
+    const history = selectHistory(getState(), session.clientId) ?? NO_HISTORY;
     const items = drawWords(
       selectOtherDeck(getState(), session),
       session.settings,
-      words,
+      wordRecords(history, session.language),
       new Date()
     );
     dispatch(takeSteps({ kind: "switchDeck", items }));
@@ -133,12 +133,15 @@ export const beginRepeat = ({ clientId, settings }: Session, items: Item[]): Thu
     shuffle(items)
   );
 
-/** At launch: a test cannot be resumed, and a session may have ended without reaching its file. */
+/**
+ * Files what cannot be resumed: a test, a session in another language than the present one, and a
+ * session that ended without reaching its file.
+ */
 export const recoverSessions = (): Thunk => (dispatch, getState) => {
   for (const session of Object.values(getState().sessions)) {
     if (session.status !== "active") {
       dispatch(keep(session));
-    } else if (session.part === "test") {
+    } else if (session.part === "test" || session.language !== getState().pack.language) {
       dispatch(keep(endSession(session, "abandoned")));
     }
   }

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { cueSequenceSchema } from "../therapy/setup";
 import { CUE_LEVELS, LANGUAGES } from "../therapy/vocabulary";
 import { clientRemoved } from "./clients";
+import { packLoaded } from "./pack";
 import { wordsDeleted } from "./words";
 
 export const HANDS = ["left", "right"] as const;
@@ -54,6 +55,9 @@ export const settings = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(packLoaded, (state, { payload }) => {
+        state.language = payload.language;
+      })
       .addCase(clientRemoved, (state, { payload }) => {
         if (state.activeClientId === payload) {
           state.activeClientId = null;

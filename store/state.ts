@@ -5,9 +5,10 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 
-import type { Files } from "../device/devices";
-import type { ContentPack } from "../therapy/contentPack";
+import type { Content } from "../device/content";
+import type { Files, Languages } from "../device/devices";
 import { clients } from "./clients";
+import { createPackReducer } from "./pack";
 import type { Archive } from "./persistence/archive";
 import type { WriteQueue } from "./persistence/writeQueue";
 import { plans } from "./plans";
@@ -16,15 +17,16 @@ import { sessions } from "./sessions";
 import { settings } from "./settings";
 import { customizations, customWords, drafts } from "./words";
 
-export const createReducer = (pack: ContentPack) =>
+export const createReducer = (pack: Content) =>
   combineSlices(settings, clients, plans, customWords, customizations, drafts, sessions, runtime, {
-    pack: () => pack,
+    pack: createPackReducer(pack),
   });
 
 export type State = ReturnType<ReturnType<typeof createReducer>>;
 
 export interface Services {
   files: Files;
+  languages: Languages;
   archive: Archive;
   queue: WriteQueue;
 }

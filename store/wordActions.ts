@@ -2,13 +2,20 @@ import { difference, isEqual } from "es-toolkit";
 
 import { PHOTO_FOLDER, photoPath } from "../device/devices";
 import type { CustomWord } from "../therapy/word";
-import { toCustomization, type WordForm } from "../therapy/wordForm";
+import { sharedChanges, toCustomization, toForm, type WordForm } from "../therapy/wordForm";
 import { newId } from "./ids";
 import { DAMAGED_FOLDER } from "./persistence/records";
 import { picturesMissed } from "./runtime";
-import { selectBuiltInsById, selectPhotosInUse } from "./selectors";
+import { selectBuiltInsById, selectPhotosInUse, selectWordsById } from "./selectors";
 import type { Thunk } from "./state";
-import { customWordSaved, draftClosed, draftKept, wordCustomized, wordRestored } from "./words";
+import {
+  customWordSaved,
+  draftClosed,
+  draftKept,
+  wordCustomized,
+  wordIdOfDraft,
+  wordRestored,
+} from "./words";
 
 /** There is a draft for as long as the form differs from what is saved. */
 export const changeDraft =
@@ -26,16 +33,31 @@ export const saveWord =
     const builtIn = selectBuiltInsById(state)[id];
     if (builtIn) {
       const customization = toCustomization(builtIn, form, state.customizations[id]);
+      const shared = sharedChanges(toForm(selectWordsById(state)[id] ?? builtIn), form);
+      // A draft left in another language would otherwise undo these when it was saved.
+      for (const draftId of Object.keys(state.drafts).filter((key) => wordIdOfDraft(key) === id)) {
+        dispatch(draftKept({ id: draftId, form: { ...state.drafts[draftId], ...shared } }));
+      }
       dispatch(customization ? wordCustomized({ id, customization }) : wordRestored(id));
       return;
     }
     const earlier: CustomWord | undefined = state.customWords[id];
     const identity = earlier ?? {
       id: `c_${newId()}`,
-      language: state.pack.language,
+
       createdAt: new Date().toISOString(),
     };
     dispatch(customWordSaved({ ...identity, ...form }));
+  };
+
+/** Leaves alone how the word was reworded in other languages. */
+export const restoreWord =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
+    const builtIn = selectBuiltInsById(getState())[id];
+    if (builtIn) {
+      dispatch(saveWord(id, toForm(builtIn)));
+    }
   };
 
 export const storePhoto =

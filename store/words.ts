@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { type ClientId, clientKey } from "../therapy/client";
-import type { Customization, CustomWord } from "../therapy/word";
+import type { Customization, CustomWord, Word } from "../therapy/word";
 import type { WordForm } from "../therapy/wordForm";
 import { clientRemoved } from "./clients";
 
@@ -45,7 +45,13 @@ export const NEW_WORD = "new";
 /** Each client has their own new word, so that nobody meets another family's photo. */
 export const newDraftId = (clientId: ClientId): string => `${NEW_WORD}-${clientKey(clientId)}`;
 
-/** The Word Editor's form, by word id. Android may close the app while the camera is open. */
+/** A built-in word's draft holds its texts, so each language has its own. English is unmarked. */
+export const draftIdOf = ({ id, source, language }: Word): string =>
+  source === "custom" || language === "en" ? id : `${id}~${language}`;
+
+export const wordIdOfDraft = (draftId: string): string => draftId.split("~")[0];
+
+/** The Word Editor's form, by draft id. Android may close the app while the camera is open. */
 export const drafts = createSlice({
   name: "drafts",
   initialState: {} as Record<string, WordForm>,

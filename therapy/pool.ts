@@ -3,7 +3,7 @@ import { shuffle } from "es-toolkit";
 import type { ClientId } from "./client";
 import { drawByNeed, type WordRecords } from "./schedule";
 import { OPEN_SYLLABLES, type Setup, type SetupPart } from "./setup";
-import { fold } from "./text";
+import { spelling } from "./text";
 import { type Language, type PromptId, SOUND_PROMPTS } from "./vocabulary";
 import { isFor, type Prompt, type Word } from "./word";
 
@@ -59,7 +59,7 @@ export function eligibleWords(
       isAvailable(word, part, audience) &&
       (part !== "describe" || promptsIn(word, setup.prompts).length > 0)
   );
-  const identity = (word: Word): string => `${word.type} ${fold(word.text)}`;
+  const identity = (word: Word): string => `${word.type} ${spelling(word.text)}`;
   const own = new Set(eligible.filter(({ source }) => source === "custom").map(identity));
   if (own.size === 0) {
     return eligible;

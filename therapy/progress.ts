@@ -2,10 +2,10 @@ import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { chunk, groupBy, maxBy, orderBy, sumBy } from "es-toolkit";
 
-import type { History } from "./history";
+import { type History, wordRecords } from "./history";
 import { minutesOf, percentOf, type Report, type Score } from "./report";
 import type { WordRecord } from "./schedule";
-import { CUE_LEVELS, type CueLevel } from "./vocabulary";
+import { CUE_LEVELS, type CueLevel, type Language } from "./vocabulary";
 import { isWordItself } from "./word";
 
 export const PERIODS = ["week", "month", "all"] as const;
@@ -30,6 +30,7 @@ export interface CueHelp extends Score {
 }
 
 export interface Progress {
+  language: Language;
   sessions: number;
   days: number;
   minutes: number;
@@ -79,10 +80,18 @@ function helpOf(reports: Report[], level: CueLevel): CueHelp {
   return { level, scored, correct, percent: percentOf(correct, scored) };
 }
 
-export function progressOf(history: History, period: Period, now: Date): Progress {
+/** Of one language, since scores in two cannot be compared. */
+export function progressOf(
+  history: History,
+  language: Language,
+  period: Period,
+  now: Date
+): Progress {
   const since =
     period === "all" ? "" : startOfDay(subDays(now, PERIOD_DAYS[period] - 1)).toISOString();
-  const reports = history.reports.filter(({ lastActiveAt }) => lastActiveAt >= since);
+  const reports = history.reports.filter(
+    (report) => report.language === language && report.lastActiveAt >= since
+  );
   const therapy = reports.filter(({ part }) => part !== "test");
   const scored = therapy.filter((report) => report.scored > 0);
   const cues = CUE_LEVELS.map((level) => helpOf(scored, level));
@@ -90,10 +99,11 @@ export function progressOf(history: History, period: Period, now: Date): Progres
   const hints = cues.filter(
     (cue) => !isWordItself(cue.level) && cue.scored >= FEWEST_TRIES_TO_JUDGE && cue.correct > 0
   );
-  const words = Object.entries(history.words).flatMap(([id, record]) =>
+  const words = Object.entries(wordRecords(history, language)).flatMap(([id, record]) =>
     record && record.recent.length > 0 && record.lastSeenAt >= since ? { ...record, id } : []
   );
   return {
+    language,
     sessions: therapy.length,
     days: new Set(
       therapy.flatMap((report) => [localDay(report.startedAt), localDay(report.lastActiveAt)])

@@ -4,7 +4,7 @@ import { fold } from "./text";
 import type { Category } from "./vocabulary";
 import type { Word } from "./word";
 
-export interface Listing {
+interface Listing {
   word: Word;
   key: string;
 }

@@ -1,15 +1,14 @@
+import { deburr } from "es-toolkit";
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 
 export const tidy = (text: string): string => text.normalize("NFC").replace(/\s+/g, " ").trim();
 
-/** The form in which texts are searched and compared: no case, accents or stray spaces. */
-export const fold = (text: string): string =>
-  tidy(text)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/’/g, "'")
-    .toLowerCase();
+/** What tells one word from another. Accents do: Portuguese avó is grandmother, and avô grandfather. */
+export const spelling = (text: string): string => tidy(text).replace(/’/g, "'").toLowerCase();
+
+/** The form in which texts are searched and sorted: no case, accents or stray spaces. */
+export const fold = (text: string): string => deburr(spelling(text).normalize("NFD"));
 
 /** Typed text, tidied, of at most `limit` characters as people see them. */
 export const typedText = (limit: number) =>

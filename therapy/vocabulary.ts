@@ -1,7 +1,11 @@
 /** The fixed terms that the word bank, the stored data and the screens all share. */
 
-export const LANGUAGES = ["en"] as const;
+export const LANGUAGES = ["en", "es", "pt", "it", "fr"] as const;
 export type Language = (typeof LANGUAGES)[number];
+
+/** The first of a device's languages that Sayable speaks. */
+export const firstSpoken = (codes: (string | null)[]): Language =>
+  codes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? "en";
 
 export const PARTS = ["practice", "describe", "test", "flashcards"] as const;
 export type Part = (typeof PARTS)[number];

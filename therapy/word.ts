@@ -131,7 +131,11 @@ export const fromPack = (word: PackWord, language: Language): Word => ({
 });
 
 export function customize(word: Word, { wording, ...placing }: Customization): Word {
-  return reword({ ...word, ...placing, source: "customized" }, wording[word.language] ?? {});
+  const reworded = wording[word.language];
+  if (!reworded && Object.keys(placing).length === 0) {
+    return word;
+  }
+  return reword({ ...word, ...placing, source: "customized" }, reworded ?? {});
 }
 
 const BLANK = {
@@ -147,9 +151,17 @@ export function fromCustom({ text, syllables, cues, answers, ...rest }: CustomWo
   return reword({ ...BLANK, ...rest }, { text, syllables, cues, answers });
 }
 
-/** Stands for a deleted word, of which a trial kept only the text. */
+export const isBuiltInId = (id: string): boolean => /^[nva]_/.test(id);
+
+export const imageOf = (id: string): string => `img/${id}.webp`;
+
+/** Stands for a word that was deleted, or that the present language lacks. */
 export function fromSnapshot(id: string, text: string, language: Language): Word {
-  return reword({ ...BLANK, id, language, type: "noun", category: "home", parts: [] }, { text });
+  const image = isBuiltInId(id) ? imageOf(id) : undefined;
+  return reword(
+    { ...BLANK, id, image, language, type: "noun", category: "home", parts: [] },
+    { text }
+  );
 }
 
 export const cueOf = (word: Word, level: CueLevel): Cue | undefined =>

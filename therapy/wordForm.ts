@@ -3,11 +3,13 @@ import { z } from "zod";
 
 import type { ClientId } from "./client";
 import { estimateSyllables } from "./syllables";
-import { fold, typedText } from "./text";
+import { spelling, typedText } from "./text";
 import {
   CATEGORIES,
   CUE_KINDS,
   CUE_LEVELS,
+  type Language,
+  LANGUAGES,
   type Part,
   PARTS,
   PROMPTS,
@@ -26,6 +28,8 @@ export const USUAL_CATEGORIES = { noun: "home", verb: "actions", adjective: "qua
 const choices = {
   /** Empty until the user picks one. A built-in word then keeps its own picture. */
   photo: z.string(),
+  /** Format 1 had English alone, and did not say so. */
+  language: z.enum(LANGUAGES).default("en"),
   type: z.enum(WORD_TYPES),
   category: z.enum(CATEGORIES),
   syllables: z.int().min(1).max(MOST_SYLLABLES),
@@ -83,8 +87,9 @@ function cueTexts(word?: Word): WordForm["cues"] {
   return Object.fromEntries(entries);
 }
 
-export function blankForm(ownerId: ClientId): WordForm {
+export function blankForm(ownerId: ClientId, language: Language): WordForm {
   return {
+    language,
     photo: "",
     text: "",
     type: "noun",
@@ -100,7 +105,7 @@ export function blankForm(ownerId: ClientId): WordForm {
 export function toForm(word: Word): WordForm {
   const parts = word.parts.filter((part) => part !== "test");
   return {
-    ...pick(word, ["text", "type", "category", "syllables"]),
+    ...pick(word, ["language", "text", "type", "category", "syllables"]),
     photo: word.photo ?? "",
     // A noun joins Describe with its first prompt.
     parts: word.type === "noun" && word.prompts.length === 0 ? [...parts, "describe"] : parts,
@@ -152,21 +157,26 @@ export function afterRetyping(
   text: string,
   wordings: WordForm[]
 ): Partial<WordForm> {
-  if (fold(text) === fold(form.text)) {
+  if (spelling(text) === spelling(form.text)) {
     return {};
   }
   const [left, reached] = [form.text, text].map((typed) =>
-    wordings.find((wording) => fold(wording.text) === fold(typed))
+    wordings.find((wording) => spelling(wording.text) === spelling(typed))
   );
   const cleared = left ? withoutSoundsOf(left, form) : pick(form, ["cues", "answers"]);
   return {
     ...(reached ? withSoundsOf(reached, cleared) : cleared),
-    syllables: reached?.syllables ?? Math.min(estimateSyllables(text), MOST_SYLLABLES),
+    syllables:
+      reached?.syllables ?? Math.min(estimateSyllables(text, form.language), MOST_SYLLABLES),
   };
 }
 
 const changes = <Fields extends object>(before: Fields, after: Fields): Partial<Fields> =>
   pickBy(after, (value, key) => !isEqual(value, before[key as keyof Fields]));
+
+/** What has changed of the fields that a built-in word shares between languages. */
+export const sharedChanges = (before: WordForm, after: WordForm) =>
+  changes(before, pick(after, ["photo", "category", "parts"]));
 
 /** The overlay that turns `original` into `form`, or undefined where nothing differs. */
 export function toCustomization(
@@ -175,7 +185,7 @@ export function toCustomization(
   earlier?: Customization
 ): Customization | undefined {
   const builtIn = toForm(original);
-  const placing = changes(builtIn, pick(form, ["photo", "category", "parts"]));
+  const placing = sharedChanges(builtIn, form);
   const reworded = changes(
     { ...pick(builtIn, ["text", "syllables"]), cues: {}, answers: {} },
     {

@@ -52,6 +52,7 @@ export function Button({
       $look={look}
       $stacked={stacked}
       $grow={grow}
+      $padding={(stacked ? 0 : 8) + (grow ? (look === "quiet" ? 0 : 2) : 8)}
       $height={isLarge ? 96 : isMain ? 74 : TARGET}
       {...tap}
     >
@@ -67,14 +68,20 @@ export function Button({
   );
 }
 
-const Pill = styled(Tap)<{ $look: ButtonLook; $stacked: boolean; $grow: number; $height: number }>`
+const Pill = styled(Tap)<{
+  $look: ButtonLook;
+  $stacked: boolean;
+  $grow: number;
+  $height: number;
+  $padding: number;
+}>`
   ${({ $grow }) => ($grow ? `flex: ${$grow};` : "")}
   flex-direction: ${({ $stacked }) => ($stacked ? "column" : "row")};
   align-items: center;
   justify-content: center;
   gap: ${({ $stacked }) => ($stacked ? 1 : 8)}px;
   min-height: ${({ $height }) => $height}px;
-  padding: 0 ${({ $stacked, $grow }) => ($stacked ? 2 : 10) + ($grow ? 0 : 6)}px;
+  padding: 0 ${({ $padding }) => $padding}px;
   border: 1.5px solid ${({ theme, $look }) => theme.colors[LOOKS[$look].edge]};
   border-radius: ${({ $stacked }) => ($stacked ? 20 : TARGET / 2)}px;
   background-color: ${({ theme, $look }) => theme.colors[LOOKS[$look].fill]};

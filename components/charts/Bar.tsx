@@ -40,7 +40,7 @@ export function LabelledBar({ icon, label, figure, share }: Props) {
           <Fill>
             <Text>{label}</Text>
           </Fill>
-          <Text variant="strong">{figure}</Text>
+          <Text variant="largeLabel">{figure}</Text>
         </Row>
         <Bar share={share} />
       </Fill>

@@ -26,7 +26,7 @@ export function ClientRow({
     <>
       <TapRow label={t("clients.changeFrom", { name })} onTap={() => setChoosing(true)}>
         <RowLabel icon={clientId ? "client" : "noClient"} label={name} />
-        <Text variant="strong" tone="accent">
+        <Text variant="largeLabel" tone="accent">
           {t("clients.change")}
         </Text>
       </TapRow>

@@ -1,5 +1,6 @@
 import { difference, findKey, isEqual } from "es-toolkit";
 import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { CUE_PRESETS, type CuePreset, moveCue, toggleCue } from "../../therapy/cues";
@@ -7,7 +8,7 @@ import { sequencePhrase } from "../../therapy/documents/phrases";
 import { CUE_LEVELS, type CueLevel } from "../../therapy/vocabulary";
 import { Button } from "../button";
 import { CheckRow, Choices, Fold } from "../form";
-import { Column, Fill, Inset, Row } from "../layout";
+import { Column, Inset, Row } from "../layout";
 import { CUE_ICONS, Text } from "../text";
 
 const DIRECTIONS: [CuePreset, IconName][] = [
@@ -61,21 +62,35 @@ export function CueSequence({ sequence, onChange }: Props) {
       <Fold icon="tune" label={t("sequence.arrange")} detail={sequencePhrase(t, sequence)}>
         <Column $gap={6}>
           {[...sequence, ...difference(CUE_LEVELS, sequence)].map((level) => (
-            <Row key={level} $gap={4}>
-              <Fill>
+            <Step key={level}>
+              <Name>
                 <CheckRow
                   flush
                   label={t(`cues.${level}`)}
                   checked={sequence.includes(level)}
                   onTap={() => onChange(toggleCue(sequence, level))}
                 />
-              </Fill>
-              {mover(level, -1)}
-              {mover(level, 1)}
-            </Row>
+              </Name>
+              <Row $gap={4}>
+                {mover(level, -1)}
+                {mover(level, 1)}
+              </Row>
+            </Step>
           ))}
         </Column>
       </Fold>
     </>
   );
 }
+
+// The buttons go under the name when the text is too large for one line to hold both.
+const Step = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 4px;
+`;
+
+const Name = styled.View`
+  flex: 1;
+  min-width: ${({ theme }) => 124 * theme.layout.textScale}px;
+`;

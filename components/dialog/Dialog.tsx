@@ -8,6 +8,7 @@ import styled from "styled-components/native";
 import type { IconName } from "../../constants/glyphs";
 import { TARGET } from "../../constants/theme";
 import { useAppSelector } from "../../hooks/useStore";
+import { selectIsLeftHanded } from "../../store/selectors";
 import { type Place, tapGate } from "../../therapy/tapGate";
 import { Button, type ButtonLook } from "../button";
 import { Text } from "../text";
@@ -65,7 +66,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onClose, children }:
   const { t } = useTranslation();
   const [finger] = useState(tapGate.lastPlace);
   const [card, setCard] = useState<LayoutRectangle>();
-  const prefersLeft = useAppSelector((state) => state.settings.hand === "left");
+  const prefersLeft = useAppSelector(selectIsLeftHanded);
   const isSwapped = Boolean(finger && card && isOverButton(finger, card, prefersLeft));
   return (
     <Sheet title={title} onClose={onClose}>

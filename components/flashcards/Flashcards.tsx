@@ -27,7 +27,7 @@ const FIVE_ACROSS = 384;
 
 export function Flashcards({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const { gap, width, isWide } = useTheme().layout;
+  const { gap, width, textScale, isWide } = useTheme().layout;
   const { position } = session;
   const { trial, word, upcoming, step } = useCurrentItem(session);
   const questions = useAppSelector((state) => state.pack.sentenceQuestions);
@@ -56,7 +56,7 @@ export function Flashcards({ session }: { session: Session }) {
   }
 
   const sentenceTiles = (isLadder: boolean) => (
-    <Grid columns={isLadder ? 1 : !isWide && width >= FIVE_ACROSS ? 5 : 3} gap={gap}>
+    <Grid columns={isLadder ? 1 : !isWide && width / textScale >= FIVE_ACROSS ? 5 : 3} gap={gap}>
       {SENTENCE_PROMPTS.map((id) => (
         <Tile
           key={id}

@@ -4,6 +4,7 @@ import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET, type Tone } from "../../constants/theme";
+import { TYPE } from "../../constants/type";
 import { Column, Row } from "../layout";
 import { Icon, Text } from "../text";
 
@@ -88,14 +89,14 @@ export function SearchField({ label, ...props }: Props) {
   );
 }
 
-const Input = styled.TextInput<{ $wrong?: boolean }>`
+const Input = styled.TextInput.attrs({ allowFontScaling: false })<{ $wrong?: boolean }>`
   min-height: ${TARGET}px;
   padding: 8px 14px;
   border: ${({ $wrong }) => ($wrong ? 2 : 1)}px solid
     ${({ theme, $wrong }) => ($wrong ? theme.colors.danger : theme.colors.outline)};
   border-radius: 12px;
   font-family: SayableText;
-  font-size: 18px;
+  font-size: ${({ theme }) => TYPE.body.size * Math.min(theme.layout.textScale, TYPE.headline.mostScale)}px;
   color: ${({ theme }) => theme.colors.text};
   background-color: ${({ theme }) => theme.colors.card};
 `;

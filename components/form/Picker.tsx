@@ -19,6 +19,7 @@ interface Props<Value> {
 
 /** A dropdown whose options open as a grid, so that every one is in reach without scrolling. */
 export function Picker<Value extends string | number>(props: Props<Value>) {
+  const { isNarrow } = useTheme().layout;
   const [isOpen, setOpen] = useState(false);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
   // VoiceOver reads the open dropdown as one element, so the trigger offers each option too.
@@ -37,7 +38,7 @@ export function Picker<Value extends string | number>(props: Props<Value>) {
           <Text variant="label" tone="soft">
             {props.label}
           </Text>
-          <Text variant="largeLabel">{shown}</Text>
+          <Text variant={isNarrow ? "label" : "largeLabel"}>{shown}</Text>
         </Fill>
         <Icon name="unfold" tone="soft" />
       </Trigger>

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { z } from "zod";
 
 import type { en } from "../../locales/en";
-import { type Category, WORD_TYPES, type WordType } from "../../therapy/vocabulary";
+import { type Category, type Language, WORD_TYPES, type WordType } from "../../therapy/vocabulary";
 import { CATEGORY_ICONS } from "../text";
 import type { Option } from "./Choices";
 
@@ -26,6 +26,9 @@ export const categoryFilterOptions = (
 
 export const wordTypeOptions = (t: TFunction): Option<WordType>[] =>
   WORD_TYPES.map((value) => ({ value, label: t(`wordTypes.${value}`), icon: value }));
+
+export const languageOptions = (t: TFunction, languages: readonly Language[]): Option<Language>[] =>
+  languages.map((value) => ({ value, label: t(`languages.${value}`), icon: "language" }));
 
 /** The form schemas give keys of `problems` as their messages. */
 export function problemText(

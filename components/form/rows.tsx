@@ -123,7 +123,7 @@ export function Stepper({ steps, value, shown, onChange, ...text }: StepperProps
       <Row>
         {step(-1, t("common.less"))}
         <Fill>
-          <Text variant="headline" centered aria-live="polite">
+          <Text variant="headline" boxed centered aria-live="polite">
             {shown}
           </Text>
         </Fill>

@@ -26,21 +26,11 @@ export function PartTile({ part }: { part: Part }) {
           }}
         </Measured>
         <Words $gap={4}>
-          <Text
-            variant={isTablet ? "title" : "headline"}
-            tone="onGradient"
-            centered
-            maxFontSizeMultiplier={1.1}
-          >
+          <Text variant={isTablet ? "title" : "headline"} tone="onGradient" centered boxed>
             {t(`parts.${part}`)}
           </Text>
           {!isTight && (
-            <Text
-              variant={isTablet ? "body" : "detail"}
-              tone="onGradient"
-              centered
-              maxFontSizeMultiplier={1.1}
-            >
+            <Text variant={isTablet ? "body" : "detail"} tone="onGradient" centered boxed>
               {t(`home.about.${part}`)}
             </Text>
           )}

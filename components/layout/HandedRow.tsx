@@ -2,10 +2,11 @@ import type { ViewProps } from "react-native";
 import styled from "styled-components/native";
 
 import { useAppSelector } from "../../hooks/useStore";
+import { selectIsLeftHanded } from "../../store/selectors";
 
 /** A row whose last child sits on the side that the user reaches and sees best. */
 export function HandedRow({ gap = 8, ...props }: ViewProps & { gap?: number }) {
-  const isLeft = useAppSelector((state) => state.settings.hand === "left");
+  const isLeft = useAppSelector(selectIsLeftHanded);
   return <Line $gap={gap} $reversed={isLeft} {...props} />;
 }
 

@@ -1,13 +1,25 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useLayoutEffect, useReducer, useRef } from "react";
+import type { View } from "react-native";
 import styled from "styled-components/native";
 
 import type { Size } from "../../therapy/crop";
 
+/** A browser gives a covered screen no size, which is no reason to draw it again. */
+function resized(space: Size | undefined, measured: Size | undefined): Size | undefined {
+  const [width, height] = [measured?.width ?? 0, measured?.height ?? 0].map(Math.round);
+  return width === 0 || (width === space?.width && height === space.height)
+    ? space
+    : { width, height };
+}
+
 /** Takes the space that is left, and centres in it whatever is drawn for that size. */
 export function Measured({ children }: { children: (space: Size) => ReactNode }) {
-  const [space, setSpace] = useState<Size>();
+  const view = useRef<View>(null);
+  const [space, measure] = useReducer(resized, undefined);
+  // Waiting for onLayout would paint an empty frame first.
+  useLayoutEffect(() => measure(view.current?.getBoundingClientRect()), []);
   return (
-    <Space onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}>
+    <Space ref={view} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
       {space && <Centre>{children(space)}</Centre>}
     </Space>
   );

@@ -31,5 +31,5 @@ export const Card = styled.View<Spacing>`
 
 export const Inset = styled.View`
   gap: 12px;
-  padding: 12px;
+  padding: 12px ${({ theme }) => (theme.layout.isTight ? 6 : 12)}px;
 `;

@@ -30,7 +30,7 @@ function usePhotoUri(photo: string | undefined): string | undefined {
 }
 
 interface Props {
-  word: Pick<Word, "image" | "photo"> | undefined;
+  word: Pick<Word, "image" | "photo">;
   /** In points. Without it the picture is as wide as its parent. */
   size?: number;
   /** Drawn in the picture's place while it must not be seen. */
@@ -41,12 +41,12 @@ interface Props {
 export function Picture({ word, size, cover }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const name = word ? pictureOf(word) : "";
+  const name = pictureOf(word);
   const isMissing = useAppSelector(
     (state) => !name || state.runtime.missingPictures.includes(name)
   );
-  const uri = usePhotoUri(word?.photo);
-  const source = word?.photo ? uri : pictures[name];
+  const uri = usePhotoUri(word.photo);
+  const source = word.photo ? uri : pictures[name];
   const standIn =
     cover ?? (isMissing ? { icon: "noPicture" as const, label: t("picture.missing") } : undefined);
   const isLarge = (size ?? 0) >= LARGE;
@@ -73,7 +73,7 @@ export function Picture({ word, size, cover }: Props) {
         <StandIn>
           <Icon name={standIn.icon} tone="accent" size={isLarge ? 64 : 28} />
           {isLarge && (
-            <Text tone="accent" centered>
+            <Text tone="accent" boxed centered>
               {standIn.label}
             </Text>
           )}

@@ -1,32 +1,29 @@
 import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
-import { useAppSelector } from "../../hooks/useStore";
-import { selectWordsById } from "../../store/selectors";
-import type { ClientId } from "../../therapy/client";
+import { useWordFinder } from "../../hooks/useSession";
 import { recentPhrase } from "../../therapy/documents/progressDocument";
 import type { Progress } from "../../therapy/progress";
 import { isLearned } from "../../therapy/schedule";
-import { isFor } from "../../therapy/word";
+
 import { PlainRow } from "../form";
 import { Fill, Group, Row } from "../layout";
 import { Picture } from "../picture";
 import { CUE_ICONS, Icon, Text } from "../text";
 
-export function WordProgress({
-  record,
-  clientId,
-}: {
+interface Props {
   record: Progress["words"][number];
-  clientId: ClientId;
-}) {
+  about: Parameters<typeof useWordFinder>[0];
+}
+
+export function WordProgress({ record, about }: Props) {
   const { t } = useTranslation();
-  const word = useAppSelector((state) => selectWordsById(state)[record.id]);
+  const word = useWordFinder(about)({ wordId: record.id, text: record.text });
   const latest = recentPhrase(t, { ...record, recent: record.recent.slice(-1) });
   return (
     <Group>
       <PlainRow>
-        <Picture word={word && isFor(word, clientId) ? word : undefined} size={72} />
+        <Picture word={word} size={72} />
         <Fill $gap={2}>
           <Text variant="strong">{record.text}</Text>
           <Row $gap={4} accessible role="img" aria-label={recentPhrase(t, record)}>

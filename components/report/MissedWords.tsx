@@ -28,7 +28,7 @@ export function MissedWords({ session }: { session: Session }) {
     missed.map(({ id }) => id),
     audience.wordList
   );
-  if (missed.length === 0) {
+  if (missed.length === 0 || session.language !== audience.language) {
     return null;
   }
 

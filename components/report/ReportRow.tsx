@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
+import styled, { useTheme } from "styled-components/native";
 
 import { HUES } from "../../constants/colors";
 import { RADIUS } from "../../constants/theme";
 import { reportHref } from "../../hooks/navigation";
+import { useAppSelector } from "../../hooks/useStore";
 import type { ClientId } from "../../therapy/client";
 import { isIncompleteTest, type Report } from "../../therapy/report";
 import type { Part } from "../../therapy/vocabulary";
@@ -13,8 +14,11 @@ import { Icon, Text } from "../text";
 
 export function ReportRow({ report, clientId }: { report: Report; clientId: ClientId }) {
   const { t } = useTranslation();
-  const { part, percent } = report;
-  const when = t("dates.moment", { date: new Date(report.startedAt) });
+  const { isNarrow } = useTheme().layout;
+  const { part, percent, language } = report;
+  const isForeign = useAppSelector((state) => state.pack.language !== language);
+  const moment = t("dates.moment", { date: new Date(report.startedAt) });
+  const when = isForeign ? `${moment} · ${t(`languages.${language}`)}` : moment;
   const unscored = isIncompleteTest(report)
     ? t("reports.incomplete")
     : t("report.pictures", { count: report.total });
@@ -27,13 +31,15 @@ export function ReportRow({ report, clientId }: { report: Report; clientId: Clie
       <Badge $part={part}>
         <Icon name={part} tone="onGradient" />
       </Badge>
-      <RowLabel label={t(`parts.${part}`)} detail={when} />
-      <Text
-        variant={percent === null ? "label" : "headline"}
-        tone={percent === null ? "soft" : "text"}
-      >
-        {result}
-      </Text>
+      <RowLabel label={t(`parts.${part}`)} detail={isNarrow ? `${when}\n${result}` : when} />
+      {!isNarrow && (
+        <Text
+          variant={percent === null ? "label" : "headline"}
+          tone={percent === null ? "soft" : "text"}
+        >
+          {result}
+        </Text>
+      )}
     </Line>
   );
 }

@@ -40,7 +40,7 @@ export function ListScreen<Item extends Listed>(props: Props<Item>) {
   // A browser gives a covered screen no size, and the list would add rows for ever to fill it.
   const isLaidOut = useIsFocused() || Platform.OS !== "web";
   return (
-    <Screen paging={paging} {...props}>
+    <Screen isDockFirst paging={paging} {...props}>
       {isLaidOut && <List listRef={listRef} paging={paging} {...props} />}
     </Screen>
   );

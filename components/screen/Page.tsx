@@ -9,8 +9,14 @@ import { Button } from "../button";
 import { Fill } from "../layout";
 import { Icon, Text } from "../text";
 
+interface Props {
+  /** It has no room for the banner about unsaved work, and tells of that itself. */
+  isFull?: boolean;
+  children: ReactNode;
+}
+
 /** The paper under every screen: clear of the system's bars and of the keyboard. */
-export function Page({ children }: { children: ReactNode }) {
+export function Page({ isFull = false, children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const hasUnsavedChanges = useAppSelector((state) => state.runtime.hasUnsavedChanges);
   return (
@@ -19,7 +25,7 @@ export function Page({ children }: { children: ReactNode }) {
         role="main"
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
-        {hasUnsavedChanges && <UnsavedBanner />}
+        {hasUnsavedChanges && !isFull && <UnsavedBanner />}
         {children}
       </Fill>
     </Paper>

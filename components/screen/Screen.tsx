@@ -1,11 +1,13 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { goBack } from "../../hooks/navigation";
+import { useAppSelector } from "../../hooks/useStore";
+import { selectIsLeftHanded } from "../../store/selectors";
 import { Button } from "../button";
-import { Fill, HandedFill, HandedRow } from "../layout";
+import { Fill, HandedRow } from "../layout";
 import type { TapProps } from "../tap";
 import { Text } from "../text";
 import { Page } from "./Page";
@@ -23,6 +25,13 @@ export interface ScreenProps {
   status?: string;
 }
 
+interface Props extends ScreenProps {
+  paging?: Paging;
+  /** A keyboard or switch then reaches the pinned buttons without passing through a long list. */
+  isDockFirst?: boolean;
+  children: ReactNode;
+}
+
 /** The space either side of a screen's content. */
 export function useMargin(): number {
   const { width, gutter } = useTheme().layout;
@@ -37,11 +46,15 @@ export function Screen({
   action,
   status,
   paging,
+  isDockFirst = false,
   children,
-}: ScreenProps & { paging?: Paging; children: ReactNode }) {
+}: Props) {
   const { t } = useTranslation();
   const { isShort, isTight } = useTheme().layout;
+  const isLeftHanded = useAppSelector(selectIsLeftHanded);
   const margin = useMargin();
+  // The title and buttons answer the tap, and the content follows a frame behind.
+  const isPainted = useDeferredValue(true, false);
   const isPaged = paging && (paging.canGoUp || paging.canGoDown);
   const pagerShape = { stacked: isShort || Boolean(action), grow: action ? 0 : 1 };
   const controls = (isPaged || action) && (
@@ -75,9 +88,21 @@ export function Screen({
     </Text>
   ) : null;
 
+  const dock =
+    controls &&
+    (isShort ? (
+      <Rail>{controls}</Rail>
+    ) : (
+      <Footer>
+        {statusLine}
+        <Controls>{controls}</Controls>
+      </Footer>
+    ));
+
   return (
     <Page>
-      <HandedFill gap={0}>
+      <Parts $isBeside={isShort} $isReversed={isDockFirst !== (isShort && isLeftHanded)}>
+        {isDockFirst && dock}
         <Fill>
           <Header $margin={margin}>
             <Button stacked look="quiet" icon="back" label={t("common.back")} onTap={onBack} />
@@ -91,26 +116,25 @@ export function Screen({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="detail" tone="soft" numberOfLines={2}>
+                <Text variant="detail" tone="soft" boxed numberOfLines={3}>
                   {subtitle}
                 </Text>
               ) : null}
             </Fill>
             {isShort && statusLine}
-          </Header>
-          {children}
+          </Header>{" "}
+          {isPainted && children}
         </Fill>
-        {isShort && controls && <Rail>{controls}</Rail>}
-      </HandedFill>
-      {!isShort && controls && (
-        <Footer>
-          {statusLine}
-          <Controls>{controls}</Controls>
-        </Footer>
-      )}
+        {!isDockFirst && dock}
+      </Parts>
     </Page>
   );
 }
+
+const Parts = styled.View<{ $isBeside: boolean; $isReversed: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $isBeside, $isReversed }) => ($isBeside ? "row" : "column") + ($isReversed ? "-reverse" : "")};
+`;
 
 const Header = styled.View<{ $margin: number }>`
   flex-direction: row;

@@ -37,7 +37,7 @@ export function TherapyFrame({
 
   if (isWide) {
     return (
-      <Page>
+      <Page isFull={isTight}>
         <Margins>
           {isTablet && topBar}
           <HandedFill gap={gap * 2}>
@@ -53,7 +53,7 @@ export function TherapyFrame({
     );
   }
   return (
-    <Page>
+    <Page isFull={isTight}>
       <Margins>
         {topBar}
         <HandedFill gap={gap}>

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
+import styled, { useTheme } from "styled-components/native";
 
-import { useAppDispatch } from "../../hooks/useStore";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { retryWrites } from "../../store/reportActions";
 import { endActiveSession } from "../../store/sessionActions";
 import type { Session } from "../../therapy/session";
 import { Button } from "../button";
@@ -19,6 +20,8 @@ interface Props {
 
 export function TopBar({ session: { part, position, trials }, onEnd, children }: Props) {
   const { t } = useTranslation();
+  const { isTight } = useTheme().layout;
+  const hasUnsavedChanges = useAppSelector((state) => state.runtime.hasUnsavedChanges);
   const dispatch = useAppDispatch();
   return (
     <Row>
@@ -29,25 +32,37 @@ export function TopBar({ session: { part, position, trials }, onEnd, children }:
         label={t("session.end")}
         onTap={onEnd ?? (() => dispatch(endActiveSession("complete")))}
       />
-      <Standing>
-        <Row>
-          <Fill>
-            <Text
-              variant="largeLabel"
-              tone="accent"
-              role="heading"
-              aria-level={1}
-              numberOfLines={1}
-            >
-              {t(`parts.${part}`)}
+      {isTight && hasUnsavedChanges ? (
+        <Standing role="alert">
+          <Button
+            stacked
+            look="notYet"
+            icon="warning"
+            label={`${t("report.notKept")}. ${t("common.retry")}`}
+            onTap={() => dispatch(retryWrites())}
+          />
+        </Standing>
+      ) : (
+        <Standing>
+          <Row>
+            <Fill>
+              <Text
+                variant="largeLabel"
+                tone="accent"
+                role="heading"
+                aria-level={1}
+                numberOfLines={1}
+              >
+                {t(`parts.${part}`)}
+              </Text>
+            </Fill>
+            <Text variant={children ? "label" : "largeLabel"} tone="soft" testID="counter">
+              {t("session.counter", { place: position + 1, total: trials.length })}
             </Text>
-          </Fill>
-          <Text variant={children ? "label" : "largeLabel"} tone="soft" testID="counter">
-            {t("session.counter", { place: position + 1, total: trials.length })}
-          </Text>
-        </Row>
-        <Bar share={(position + 1) / trials.length} thickness={8} />
-      </Standing>
+          </Row>
+          <Bar share={(position + 1) / trials.length} thickness={8} />
+        </Standing>
+      )}
       {children}
     </Row>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { wordListHref } from "../../hooks/navigation";
 import { useAppSelector } from "../../hooks/useStore";
-import { selectPlan } from "../../store/selectors";
+import { selectListSize } from "../../store/selectors";
 import type { ClientId } from "../../therapy/client";
 import { syllablesLabel } from "../../therapy/documents/phrases";
 import {
@@ -39,7 +39,7 @@ interface Props {
 export function WordChoices({ part, clientId, setup, onChange }: Props) {
   const { t } = useTranslation();
   const { source, categories, types, syllableMin, syllableMax } = setup;
-  const count = useAppSelector((state) => selectPlan(state, clientId).wordList.length);
+  const count = useAppSelector((state) => selectListSize(state, clientId));
   const isFiltered = source !== "list";
   const hasTypes = isFiltered && part === "flashcards";
   const isVerbsOnly = isEqual(types, VERBS_ONLY.types);

@@ -1,27 +1,47 @@
-import { useFonts } from "expo-font";
+import { noop } from "es-toolkit";
+import { loadAsync } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { Provider } from "react-redux";
 
 import { FONTS } from "../../constants/type";
 import { SpeakerContext, useDevices } from "../../contexts/devices";
-import { loadContent } from "../../device/content";
+
 import type { Devices } from "../../device/devices";
 import { createSpeaker } from "../../device/speaker";
+import { i18n } from "../../locales";
 import { openStore } from "../../store/openStore";
 import { NewerFormatError } from "../../store/persistence/format";
 import { DamagedRecordsError, setAside } from "../../store/persistence/records";
+import type { Language } from "../../therapy/vocabulary";
 import { Button } from "../button";
 import { Trouble } from "./Trouble";
 
+// If they fail, the system's fonts will do.
+const fontsLoaded = loadAsync(FONTS).catch(noop);
+
 class OpenElsewhereError extends Error {}
 
+function showIn(language: Language): void {
+  if (language !== i18n.language) {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === "web") {
+      document.documentElement.lang = language;
+    }
+  }
+}
+
 async function open(devices: Devices, onLost: () => void) {
+  // Until the settings have been read, any trouble is told in the device's language.
+  showIn(devices.languages.preferred());
   await devices.claim?.(onLost);
-  const { store, content } = await openStore(devices, loadContent);
-  return { store, speaker: createSpeaker(devices.audio, content) };
+  const { store } = await openStore(devices, devices.languages);
+  const follow = (): void => showIn(store.getState().pack.language);
+  follow();
+  store.subscribe(follow);
+  return { store, speaker: createSpeaker(devices.audio, () => store.getState().pack) };
 }
 
 type Launch = Partial<Awaited<ReturnType<typeof open>>> & { error?: unknown };
@@ -40,24 +60,24 @@ function troubleOf(error: unknown) {
 export function Startup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const devices = useDevices();
-  const [hasFonts, fontError] = useFonts(FONTS);
   const [launch, setLaunch] = useState<Launch>();
   const isOpening = !launch;
-  const isReady = !isOpening && (hasFonts || fontError !== null);
   const { store, speaker, error } = launch ?? {};
 
   useEffect(() => {
     if (isOpening) {
       const fail = (reason: unknown): void => setLaunch({ error: reason });
-      open(devices, () => fail(new OpenElsewhereError())).then(setLaunch, fail);
+      open(devices, () => fail(new OpenElsewhereError()))
+        .finally(() => fontsLoaded)
+        .then(setLaunch, fail);
     }
   }, [devices, isOpening]);
 
   useEffect(() => {
-    if (isReady) {
+    if (!isOpening) {
       void hideAsync();
     }
-  }, [isReady]);
+  }, [isOpening]);
 
   // A clip cut off by a call or by leaving the app would otherwise count as playing for ever.
   useEffect(() => {
@@ -65,7 +85,7 @@ export function Startup({ children }: { children: ReactNode }) {
     return () => subscription.remove();
   }, [speaker]);
 
-  if (!isReady) {
+  if (isOpening) {
     return null;
   }
   if (store && speaker) {

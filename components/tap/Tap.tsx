@@ -30,10 +30,11 @@ const BASE: ViewStyle = { minWidth: TARGET, minHeight: TARGET };
 const PRESSED: ViewStyle = { opacity: 0.7, transform: [{ translateY: 2 }] };
 const DISABLED: ViewStyle = { opacity: 0.38 };
 
-const placeOf = ({ nativeEvent }: GestureResponderEvent): Place => ({
-  x: nativeEvent.pageX,
-  y: nativeEvent.pageY,
-});
+const placeOf = ({ nativeEvent }: Partial<GestureResponderEvent>): Place | undefined =>
+  nativeEvent?.pageX ? { x: nativeEvent.pageX, y: nativeEvent.pageY } : undefined;
+
+// A key's release comes with no native event.
+const isTouchEnd = (event: object = {}): boolean => "type" in event && event.type === "touchend";
 
 /** The one pressable: 64 points, a label, the tremor gate, and no answer to a swipe. */
 export function Tap({
@@ -61,7 +62,7 @@ export function Tap({
   function release(event: GestureResponderEvent): void {
     const [from, to] = [pressedAt.current, placeOf(event)];
     pressedAt.current = undefined;
-    if (!from || !isSwipe(from, to)) {
+    if (!from || !to || !isSwipe(from, to)) {
       act(to);
     }
   }
@@ -70,7 +71,7 @@ export function Tap({
     delayPressIn: 0,
     // A browser sends no click after a slow or drifting touch, so the lift itself counts.
     onPressOut(event: GestureResponderEvent) {
-      if ("type" in event.nativeEvent && event.nativeEvent.type === "touchend") {
+      if (isTouchEnd(event.nativeEvent)) {
         release(event);
         if (event.cancelable) {
           event.preventDefault();
@@ -81,7 +82,10 @@ export function Tap({
     onLongPress: noop,
     delayLongPress: NEVER,
     onKeyDown(event: KeyboardEvent) {
-      if (event.key === " " && role !== "button") {
+      // A key or a switch that is held down is one slow press.
+      if (event.repeat && [" ", "Enter"].includes(event.key)) {
+        event.preventDefault();
+      } else if (event.key === " " && role !== "button") {
         event.preventDefault();
         act();
       }

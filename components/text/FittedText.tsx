@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { useWindowDimensions } from "react-native";
+import { useTheme } from "styled-components/native";
 
 import type { Tone } from "../../constants/theme";
 import type { Size } from "../../therapy/crop";
@@ -36,8 +36,8 @@ interface Props {
 
 /** Text for screens that never scroll: as large as asked, or as large as its space allows. */
 export function FittedText({ children, size, tone }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const sizes = range(Math.round(size * Math.max(1, fontScale)), SMALLEST, -1);
+  const { textScale } = useTheme().layout;
+  const sizes = range(Math.round(size * textScale), SMALLEST, -1);
   return (
     <Measured>
       {(space) => {
@@ -47,7 +47,7 @@ export function FittedText({ children, size, tone }: Props) {
             variant="headline"
             tone={tone}
             centered
-            allowFontScaling={false}
+
             style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
           >
             {children}

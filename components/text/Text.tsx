@@ -1,33 +1,37 @@
-import type { TextProps } from "react-native";
-import styled from "styled-components/native";
+import { Text as PlainText, type TextProps } from "react-native";
+import { useTheme } from "styled-components/native";
 
 import type { Tone } from "../../constants/theme";
-import { TYPE, type TypeVariant } from "../../constants/type";
+import { BOXED_SCALE, TYPE, type TypeVariant } from "../../constants/type";
 
 interface Props extends TextProps {
   variant?: TypeVariant;
   tone?: Tone;
   centered?: boolean;
+  /** It lies in a space that cannot grow with it. */
+  boxed?: boolean;
 }
 
-export function Text({ variant = "body", tone = "text", centered = false, ...props }: Props) {
-  return (
-    <Face
-      $variant={variant}
-      $tone={tone}
-      $centered={centered}
-      maxFontSizeMultiplier={TYPE[variant].mostScale}
-      {...props}
-    />
-  );
+export function Text({
+  variant = "body",
+  tone = "text",
+  centered = false,
+  boxed = false,
+  style,
+  ...props
+}: Props) {
+  const { colors, layout } = useTheme();
+  const { family, size, lineHeight } = TYPE[variant];
+  const limit = Math.min(TYPE[variant].mostScale, boxed ? BOXED_SCALE : Infinity);
+  const scale = layout.isTight && limit <= BOXED_SCALE ? 1 : Math.min(layout.textScale, limit);
+  const face = {
+    flexShrink: 1,
+    maxWidth: "100%",
+    fontFamily: family,
+    fontSize: size * scale,
+    lineHeight: lineHeight * scale,
+    textAlign: centered ? "center" : "left",
+    color: colors[tone],
+  } as const;
+  return <PlainText allowFontScaling={false} style={[face, style]} {...props} />;
 }
-
-const Face = styled.Text<{ $variant: TypeVariant; $tone: Tone; $centered: boolean }>`
-  flex-shrink: 1;
-  max-width: 100%;
-  font-family: ${({ $variant }) => TYPE[$variant].family};
-  font-size: ${({ $variant }) => TYPE[$variant].size}px;
-  line-height: ${({ $variant }) => TYPE[$variant].lineHeight}px;
-  text-align: ${({ $centered }) => ($centered ? "center" : "left")};
-  color: ${({ theme, $tone }) => theme.colors[$tone]};
-`;

@@ -46,6 +46,7 @@ export function Tile({ icon, state, round = false, height, label, ...tap }: Prop
     <Key
       $state={state}
       $round={round}
+      $padding={isTablet ? 10 : height ? 0 : 3}
       $height={height ?? (isTablet ? 100 : isTight ? TARGET : 76)}
       label={state === "waiting" ? label : t(`tileStates.${state}`, { label })}
       {...tap}
@@ -63,13 +64,13 @@ export function Tile({ icon, state, round = false, height, label, ...tap }: Prop
   );
 }
 
-const Key = styled(Tap)<{ $state: TileState; $round: boolean; $height: number }>`
+const Key = styled(Tap)<{ $state: TileState; $round: boolean; $height: number; $padding: number }>`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
   gap: ${({ theme }) => (theme.layout.isTight ? 0 : 2)}px;
   min-height: ${({ $height }) => $height}px;
-  padding: 0 ${({ theme }) => (theme.layout.isTablet ? 10 : 0)}px;
+  padding: 0 ${({ $padding }) => $padding}px;
   border: 1px solid ${({ theme, $state }) => theme.colors[LOOKS[$state].edge]};
   border-bottom-width: ${({ $state }) => ($state === "used" ? 1 : 4)}px;
   border-radius: ${({ $round }) => ($round ? 999 : 14)}px;

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { goBack, useLeaveGuard } from "../../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectBuiltInsById } from "../../store/selectors";
-import { changeDraft, saveWord } from "../../store/wordActions";
-import { draftClosed, newDraftId, wordRestored } from "../../store/words";
+import { changeDraft, restoreWord, saveWord } from "../../store/wordActions";
+import { draftClosed, draftIdOf, NEW_WORD, newDraftId } from "../../store/words";
 import type { Word } from "../../therapy/word";
 import { blankForm, toForm, type WordForm, wordFormSchema } from "../../therapy/wordForm";
 import { Dialog } from "../dialog";
@@ -22,11 +22,13 @@ export function WordEditor({ word }: { word?: Word }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const clientId = useAppSelector(selectActiveClientId);
-  const id = word?.id ?? newDraftId(clientId);
+  const language = useAppSelector((state) => state.pack.language);
+  const id = word?.id ?? NEW_WORD;
+  const draftId = word ? draftIdOf(word) : newDraftId(clientId);
   const builtIn = useAppSelector((state) => selectBuiltInsById(state)[id]);
 
-  const draft = useAppSelector((state): WordForm | undefined => state.drafts[id]);
-  const saved = word ? toForm(word) : blankForm(clientId);
+  const draft = useAppSelector((state): WordForm | undefined => state.drafts[draftId]);
+  const saved = word ? toForm(word) : blankForm(clientId, language);
   const form = draft ?? saved;
   const checked = wordFormSchema(!builtIn).safeParse(form);
   const [flagged, setFlagged] = useState<string[]>([]);
@@ -45,7 +47,7 @@ export function WordEditor({ word }: { word?: Word }) {
   const issues = checked.error?.issues.filter(({ path }) => flagged.includes(path.join("."))) ?? [];
   const editing: Editing = {
     form,
-    onChange: (change) => dispatch(changeDraft(id, saved, change)),
+    onChange: (change) => dispatch(changeDraft(draftId, saved, change)),
     problemOf: (field, limit) =>
       problemText(
         t,
@@ -55,7 +57,7 @@ export function WordEditor({ word }: { word?: Word }) {
   };
 
   function finish(): void {
-    dispatch(draftClosed(id));
+    dispatch(draftClosed(draftId));
     setStage("done");
   }
 
@@ -70,13 +72,13 @@ export function WordEditor({ word }: { word?: Word }) {
   }
 
   function restore(): void {
-    dispatch(wordRestored(id));
+    dispatch(restoreWord(id));
     finish();
   }
 
   function discard(): void {
     leaving?.leave();
-    dispatch(draftClosed(id));
+    dispatch(draftClosed(draftId));
   }
 
   return (

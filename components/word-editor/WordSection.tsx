@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useClientName } from "../../hooks/useClient";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectListings } from "../../store/selectors";
-import { fold } from "../../therapy/text";
-import { CATEGORIES, NOUN_CATEGORIES } from "../../therapy/vocabulary";
+import { fold, spelling } from "../../therapy/text";
+import { CATEGORIES, LANGUAGES, NOUN_CATEGORIES } from "../../therapy/vocabulary";
 import type { Word } from "../../therapy/word";
 import {
   afterRetyping,
@@ -17,7 +17,16 @@ import {
   USUAL_CATEGORIES,
   WORD_LIMIT,
 } from "../../therapy/wordForm";
-import { categoryOptions, Choices, Field, Notice, Picker, Problem, wordTypeOptions } from "../form";
+import {
+  categoryOptions,
+  Choices,
+  Field,
+  languageOptions,
+  Notice,
+  Picker,
+  Problem,
+  wordTypeOptions,
+} from "../form";
 import { Card, Grid, Section } from "../layout";
 import type { Editing } from "./editing";
 
@@ -29,11 +38,17 @@ export function WordSection({
   saved,
 }: Editing & { builtIn?: Word; saved: WordForm }) {
   const { t } = useTranslation();
-  const typed = fold(form.text);
+  const [typed, folded] = [spelling(form.text), fold(form.text)];
   const isRepeat = useAppSelector(
     (state) =>
       !builtIn &&
-      selectListings(state).some(({ key, word }) => key === typed && word.source !== "custom")
+      selectListings(state).some(
+        ({ key, word }) =>
+          key === folded &&
+          word.language === form.language &&
+          spelling(word.text) === typed &&
+          word.source !== "custom"
+      )
   );
   return (
     <Card>
@@ -43,11 +58,14 @@ export function WordSection({
         autoCapitalize="none"
         error={problemOf("text", WORD_LIMIT)}
         onChangeText={(text) =>
-          onChange({ text, ...afterRetyping(form, text, builtIn ? [saved, toForm(builtIn)] : []) })
+          onChange({
+            text,
+            ...afterRetyping(form, text, builtIn ? [saved, toForm(builtIn)] : []),
+          })
         }
       />
       {isRepeat && <Notice>{t("editor.repeats")}</Notice>}
-      {builtIn && typed !== fold(builtIn.text) && <Notice>{t("editor.renamed")}</Notice>}
+      {builtIn && typed !== spelling(builtIn.text) && <Notice>{t("editor.renamed")}</Notice>}
       <Grid columns={2} gap={6}>
         {!builtIn && (
           <Picker
@@ -71,7 +89,15 @@ export function WordSection({
           value={form.syllables}
           onChange={(syllables) => onChange({ syllables })}
         />
-      </Grid>
+        {!builtIn && (
+          <Picker
+            label={t("editor.language")}
+            options={languageOptions(t, LANGUAGES)}
+            value={form.language}
+            onChange={(language) => onChange({ language })}
+          />
+        )}
+      </Grid>{" "}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useTheme } from "styled-components/native";
 
 import { useAppDispatch } from "../../hooks/useStore";
 import { wordsSwitched } from "../../store/settings";
@@ -12,6 +13,7 @@ import { Text } from "../text";
 /** Switches every listed word. It asks first, since the single switches cannot be brought back. */
 export function SwitchAll({ words }: { words: Word[] }) {
   const { t } = useTranslation();
+  const { isRoomy } = useTheme().layout;
   const dispatch = useAppDispatch();
   const [asked, setAsked] = useState<"on" | "off">();
   const count = words.length;
@@ -24,12 +26,13 @@ export function SwitchAll({ words }: { words: Word[] }) {
   return (
     <Row $gap={6}>
       <Fill>
-        <Text variant="strong" tone="soft" role="status">
+        <Text variant="largeLabel" tone="soft" role="status">
           {t("wordList.size", { count })}
         </Text>
       </Fill>
       <Button
         stacked
+        grow={isRoomy ? 0 : 1}
         look="quiet"
         icon="on"
         label={t("words.all.on")}
@@ -38,6 +41,7 @@ export function SwitchAll({ words }: { words: Word[] }) {
       />
       <Button
         stacked
+        grow={isRoomy ? 0 : 1}
         look="quiet"
         icon="off"
         label={t("words.all.off")}

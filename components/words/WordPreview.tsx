@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import { usePrepared, useVoice } from "../../hooks/useVoice";
@@ -7,16 +9,28 @@ import { Group } from "../layout";
 import { PictureSheet, SpokenRow } from "../session";
 import { CUE_ICONS } from "../text";
 
+export const editButtonOf = (t: TFunction, { source }: Word) =>
+  source === "custom"
+    ? { icon: "edit" as const, label: t("common.edit") }
+    : { icon: "tune" as const, label: t("words.customize") };
+
 export function WordPreview({ word, onClose }: { word: Word; onClose: () => void }) {
   const { t } = useTranslation();
   const voice = useVoice();
   const cues = word.cues.filter(({ level, text }) => !isWordItself(level) || text !== word.text);
   usePrepared([word, ...cues, ...word.prompts].map(({ audio }) => audio));
+
+  function edit(): void {
+    onClose();
+    router.push(`/words/${word.id}`);
+  }
+
   return (
     <PictureSheet
       title={word.text}
       subtitle={`${t(`categories.${word.category}`)} · ${t("words.syllables", { count: word.syllables })}`}
       word={word}
+      action={{ ...editButtonOf(t, word), onTap: edit }}
       onClose={onClose}
     >
       <Group heading={t("editor.cues")}>

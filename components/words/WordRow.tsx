@@ -14,6 +14,7 @@ import { Fill, Row } from "../layout";
 import { Picture } from "../picture";
 import { Tap } from "../tap";
 import { Icon } from "../text";
+import { editButtonOf } from "./WordPreview";
 
 interface Props {
   word: Word;
@@ -23,7 +24,7 @@ interface Props {
 
 export function WordRow({ word, onPreview, onDelete }: Props) {
   const { t } = useTranslation();
-  const { isRoomy } = useTheme().layout;
+  const { isRoomy, isNarrow } = useTheme().layout;
   const dispatch = useAppDispatch();
   const { id, text, source } = word;
   const isOn = useAppSelector((state) => state.settings.enabledOverrides[id] !== false);
@@ -40,16 +41,16 @@ export function WordRow({ word, onPreview, onDelete }: Props) {
     isCustom && (word.ownerId ? t("words.ownedBy", { name: owner }) : t("words.mine")),
     isCustom && t(`languages.${word.language}`),
   ];
-  const edit = t(isCustom ? "common.edit" : "words.customize");
+  const edit = editButtonOf(t, word);
   const shape = { stacked: !isTwoLines, grow: isTwoLines ? 1 : 0 };
   const buttons = (
     <Row $gap={0}>
       <Button
         {...shape}
         look="quiet"
-        icon={isCustom ? "edit" : "tune"}
-        shown={edit}
-        label={`${edit} ${text}`}
+        icon={edit.icon}
+        shown={edit.label}
+        label={`${edit.label} ${text}`}
         onTap={() => router.push(`/words/${id}`)}
       />
       {isCustom && (
@@ -84,7 +85,8 @@ export function WordRow({ word, onPreview, onDelete }: Props) {
             onTap={() => dispatch(wordsSwitched({ ids: [id], on: !isOn }))}
           />
         </Fill>
-        {!isTwoLines && buttons}
+        {/* Where it does not fit, Customize is a tap away, in the preview. */}
+        {!isTwoLines && !isNarrow && buttons}
       </Row>
       <Problem>{isMissing && t("picture.missing")}</Problem>
       {isTwoLines && buttons}

@@ -4,10 +4,10 @@ import { createSpeaker } from "../speaker";
 function setUp() {
   const audio = createFakeAudio();
   const content = {
-    pack: { clips: { cue: ["food", 0, 9], word: ["food", 9, 9] } },
+    clips: { cue: ["food", 0, 9], word: ["food", 9, 9] },
     audioPacks: { food: 1 },
   };
-  return { audio, speaker: createSpeaker(audio, content) };
+  return { audio, speaker: createSpeaker(audio, () => content) };
 }
 
 it("never plays a clip that finishes loading after a later request", async () => {

@@ -39,7 +39,7 @@ export const about = {
       },
       words: {
         title: "Words and cues",
-        body: "A language model wrote and checked them. No clinician has reviewed them, and Sayable does not replace a speech-language therapist.",
+        body: "A language model wrote and checked them. No clinician or native speaker has reviewed them, and Sayable does not replace a speech-language therapist.",
       },
     },
   },

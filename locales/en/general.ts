@@ -62,6 +62,8 @@ export const general = {
     title: "Settings",
     voice: "Voice",
     language: "Voice and content language",
+    ownName: "English",
+    languageFailed: "That language did not load. Connect to the internet and try again.",
     slow: "Slow speech",
     sample: "Hear the voice",
     hand: "Main buttons",

@@ -1,5 +1,5 @@
 export const terms = {
-  languages: { en: "English" },
+  languages: { en: "English", es: "Spanish", pt: "Portuguese", it: "Italian", fr: "French" },
   parts: {
     practice: "Naming Practice",
     describe: "Describe",

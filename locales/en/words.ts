@@ -43,6 +43,7 @@ export const words = {
     builtInNote: "Changes apply to every client.",
     word: "Word",
     type: "Word type",
+    language: "Language",
     category: "Category",
     syllables: "Syllables",
     repeats:
@@ -76,7 +77,8 @@ export const words = {
     toFix_other: "{{count}} things to fix before saving",
     restore: "Restore",
     restoreTitle: "Restore the original?",
-    restoreBody: "The built-in picture, word, cues and voice come back, and your changes go.",
+    restoreBody:
+      "The built-in picture, word, cues and voice come back, and your changes go. The picture is the same in every language.",
     leaveTitle: "Leave without saving?",
     leaveBody: "Your changes to this word will be lost.",
     keepEditing: "Keep editing",

@@ -42,7 +42,7 @@ export const about = {
       },
       words: {
         title: "Palabras y pistas",
-        body: "Las escribió y comprobó un modelo de lenguaje. Ningún profesional clínico las ha revisado, y Sayable no sustituye a un logopeda.",
+        body: "Las escribió y comprobó un modelo de lenguaje. Ningún profesional clínico ni hablante nativo las ha revisado, y Sayable no sustituye a un logopeda.",
       },
     },
   },

@@ -33,7 +33,7 @@ export const reports = {
       "{{count}} palabras se habían practicado, lo que puede subir la puntuación",
     practicedBefore: "Ya practicada",
     note: "Nota sobre la pista: {{note}}",
-    byCueLevel: "Aciertos, según la mayor pista usada",
+    byCueLevel: "Aciertos, según la pista de mayor nivel",
     cuesUsed: "Pistas usadas",
     levelCount: "Nivel {{level}}, {{cue}}: {{total}}",
     items: "Palabras",
@@ -63,7 +63,7 @@ export const reports = {
     footnotes: {
       practice: "La práctica la puntúa la persona o quien la ayuda. Sayable no escucha el habla.",
       describe: "La actividad Describir solo registra el uso y no se puntúa.",
-      flashcards: "La actividad Tarjetas solo registra el uso y no se puntúa.",
+      flashcards: "La actividad Láminas solo registra el uso y no se puntúa.",
       test: "Puntuado por quien evalúa. Este cribado no tiene baremos y no es un diagnóstico.",
     },
   },

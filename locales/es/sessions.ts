@@ -51,7 +51,7 @@ export const sessions = {
     tryCue: "No pasa nada. Pruebe «{{cue}}».",
     tryAgain: "No pasa nada. Repita o toque Seguir.",
     listenAndSay: "Escuche y repita.",
-    sound: "«{{sound}}…»",
+    sound: "{{sound}}…",
     pictureHidden: "Toque Definición y escuche",
   },
   describe: {

@@ -1,10 +1,10 @@
 export const terms = {
-  languages: { en: "Inglés" },
+  languages: { en: "Inglés", es: "Español", pt: "Portugués", it: "Italiano", fr: "Francés" },
   parts: {
     practice: "Nombrar",
     describe: "Describir",
-    test: "Test de nombres",
-    flashcards: "Tarjetas",
+    test: "Test de palabras",
+    flashcards: "Láminas",
   },
   wordTypes: { noun: "Sustantivos", verb: "Verbos", adjective: "Adjetivos" },
   categories: {
@@ -106,7 +106,7 @@ export const terms = {
     doing: "¿Qué hace?",
     where: "¿Dónde?",
     why: "¿Por qué?",
-    more: "Cuénteme más",
+    more: "Dígame más",
   },
   outcomes: {
     correct: "Correcto",
@@ -118,7 +118,7 @@ export const terms = {
     all: "Todas las palabras",
     mine: "Mis palabras",
     list: "Lista de palabras",
-    missed: "Difíciles en una sesión anterior",
+    missed: "Falladas en una sesión anterior",
   },
   orders: { random: "Al azar", fixed: "Orden fijo", need: "Primero las difíciles" },
   periods: { week: "Última semana", month: "Último mes", all: "Todo" },

@@ -1,6 +1,6 @@
 export const words = {
   words: {
-    title: "Vocabulario",
+    title: "Palabras",
     add: "Añadir palabra",
     customize: "Adaptar",
     search: "Buscar palabras",
@@ -44,6 +44,7 @@ export const words = {
     builtInNote: "Los cambios valen para todos los pacientes.",
     word: "Palabra",
     type: "Tipo de palabra",
+    language: "Idioma",
     category: "Categoría",
     syllables: "Sílabas",
     repeats:
@@ -55,7 +56,7 @@ export const words = {
     forEveryone: "Para todos. Si es para una sola persona, elíjala antes en Pacientes.",
     parts: "Aparece en",
     needsPrompt: "Elija una pregunta y saldrá también en Describir.",
-    flashcardsOnly: "Los verbos y adjetivos solo aparecen en Tarjetas.",
+    flashcardsOnly: "Los verbos y adjetivos solo aparecen en Láminas.",
     cues: "Pistas",
     cuesWritten_zero: "Opcional",
     cuesWritten_one: "{{count}} escrita",
@@ -78,7 +79,7 @@ export const words = {
     restore: "Restaurar",
     restoreTitle: "¿Restaurar el original?",
     restoreBody:
-      "Vuelven la imagen, la palabra, las pistas y la voz originales, y se pierden sus cambios.",
+      "Vuelven la imagen, la palabra, las pistas y la voz originales, y se pierden sus cambios. La imagen es la misma en todos los idiomas.",
     leaveTitle: "¿Salir sin guardar?",
     leaveBody: "Se perderán los cambios de esta palabra.",
     keepEditing: "Seguir editando",

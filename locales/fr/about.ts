@@ -32,7 +32,7 @@ export const about = {
         body: "Il n’y a ni compte, ni publicité, ni mesure d’audience, et Sayable n’utilise jamais le micro. Les photos sont conservées sans leur localisation.",
       },
       noBackup: {
-        title: "Seuls les rapports que vous envoyez en sortent",
+        title: "Seuls les rapports envoyés quittent l’appareil",
         body: "Rien n’est sauvegardé en ligne : supprimer Sayable supprime ses données. Envoyez par e-mail les rapports à conserver.",
       },
       pictures: {
@@ -45,7 +45,7 @@ export const about = {
       },
       words: {
         title: "Mots et indices",
-        body: "Un modèle de langage les a écrits et vérifiés. Aucun clinicien ne les a relus, et Sayable ne remplace pas l’orthophoniste.",
+        body: "Un modèle de langage les a écrits et vérifiés. Aucun clinicien ni locuteur natif ne les a relus, et Sayable ne remplace pas l’orthophoniste.",
       },
     },
   },

@@ -33,7 +33,7 @@ export const general = {
     required: "Remplissez d’abord ce champ.",
     tooLong: "Utilisez {{limit}} caractères au plus.",
     answerRequired: "Écrivez une réponse, ou décochez cette question.",
-    photoRequired: "Ajoutez une photo avec Caméra ou Galerie.",
+    photoRequired: "Ajoutez une photo avec Appareil photo ou Galerie.",
     partRequired: "Choisissez au moins une activité.",
   },
   clients: {
@@ -63,6 +63,8 @@ export const general = {
     title: "Réglages",
     voice: "Voix",
     language: "Langue de la voix et des mots",
+    ownName: "Français",
+    languageFailed: "Cette langue n’a pas pu être chargée. Connectez-vous à Internet et réessayez.",
     slow: "Parole lente",
     sample: "Écouter la voix",
     hand: "Boutons principaux",

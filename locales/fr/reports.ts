@@ -63,7 +63,7 @@ export const reports = {
       practice:
         "Les réponses sont cotées par la personne ou son aidant. Sayable n’écoute pas la parole.",
       describe: "L’activité Décrire relève seulement l’utilisation, sans score.",
-      flashcards: "L’activité Cartes relève seulement l’utilisation, sans score.",
+      flashcards: "L’activité Imagier relève seulement l’utilisation, sans score.",
       test: "Coté par l’examinateur. Ce dépistage n’a pas de normes et ne constitue pas un diagnostic.",
     },
   },

@@ -51,7 +51,7 @@ export const sessions = {
     tryCue: "Ce n’est rien. Essayez « {{cue}} ».",
     tryAgain: "Ce n’est rien. Réessayez, ou touchez Suivant.",
     listenAndSay: "Écoutez, puis répétez.",
-    sound: "« {{sound}}… »",
+    sound: "{{sound}}…",
     pictureHidden: "Touchez Définition et écoutez",
   },
   describe: {
@@ -100,7 +100,7 @@ export const sessions = {
     stay: "Rester",
   },
   flashcards: {
-    hear: "Écouter",
+    hear: "Voix",
     show: "Voir",
     hide: "Cacher",
     ask: {

@@ -1,10 +1,10 @@
 export const terms = {
-  languages: { en: "Anglais" },
+  languages: { en: "Anglais", es: "Espagnol", pt: "Portugais", it: "Italien", fr: "Français" },
   parts: {
     practice: "Nommer",
     describe: "Décrire",
-    test: "Test de dénomination",
-    flashcards: "Cartes",
+    test: "Test des mots",
+    flashcards: "Imagier",
   },
   wordTypes: { noun: "Noms", verb: "Verbes", adjective: "Adjectifs" },
   categories: {

@@ -44,6 +44,7 @@ export const words = {
     builtInNote: "Les modifications valent pour tous les patients.",
     word: "Mot",
     type: "Type de mot",
+    language: "Langue",
     category: "Catégorie",
     syllables: "Syllabes",
     repeats:
@@ -56,7 +57,7 @@ export const words = {
       "Tout le monde. Pour réserver un mot à une personne, choisissez-la d’abord dans Patients.",
     parts: "Apparaît dans",
     needsPrompt: "Choisissez une question, et le mot apparaîtra aussi dans Décrire.",
-    flashcardsOnly: "Les verbes et les adjectifs apparaissent seulement dans Cartes.",
+    flashcardsOnly: "Les verbes et les adjectifs apparaissent seulement dans Imagier.",
     cues: "Indices",
     cuesWritten_zero: "Facultatif",
     cuesWritten_one: "{{count}} rédigé",
@@ -79,7 +80,7 @@ export const words = {
     restore: "Rétablir",
     restoreTitle: "Rétablir l’original ?",
     restoreBody:
-      "L’image, le mot, les indices et la voix d’origine reviennent, et vos modifications sont effacées.",
+      "L’image, le mot, les indices et la voix d’origine reviennent, et vos modifications sont effacées. L’image est la même dans toutes les langues.",
     leaveTitle: "Quitter sans enregistrer ?",
     leaveBody: "Vos modifications de ce mot seront perdues.",
     keepEditing: "Rester",
@@ -87,12 +88,12 @@ export const words = {
   },
   photo: {
     none: "Ajouter une photo",
-    camera: "Caméra",
+    camera: "Appareil photo",
     gallery: "Galerie",
     unreadable: "Sayable ne peut pas ouvrir ce fichier. Choisissez une photo JPEG ou PNG.",
     denied: {
-      camera: "Sayable n’a pas accès à la caméra. Galerie fonctionne toujours.",
-      gallery: "Sayable n’a pas accès à vos photos. Caméra fonctionne toujours.",
+      camera: "Sayable n’a pas accès à l’appareil photo. Galerie fonctionne toujours.",
+      gallery: "Sayable n’a pas accès à vos photos. Appareil photo fonctionne toujours.",
     },
     allowOnPhone: "Vous pouvez l’autoriser dans les réglages de votre appareil.",
     allowInBrowser:

@@ -45,7 +45,7 @@ export const about = {
       },
       words: {
         title: "Parole e aiuti",
-        body: "Li ha scritti e controllati un modello linguistico. Nessun clinico li ha rivisti, e Sayable non sostituisce il logopedista.",
+        body: "Li ha scritti e controllati un modello linguistico. Nessun clinico o madrelingua li ha rivisti, e Sayable non sostituisce il logopedista.",
       },
     },
   },

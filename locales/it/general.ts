@@ -59,9 +59,11 @@ export const general = {
     keepWordsDetail: "Restano in Gestione parole, disattivate.",
   },
   settings: {
-    title: "Impostazioni",
+    title: "Opzioni",
     voice: "Voce",
     language: "Lingua della voce e dei contenuti",
+    ownName: "Italiano",
+    languageFailed: "Non è stato possibile caricare la lingua. Si colleghi a internet e riprovi.",
     slow: "Voce lenta",
     sample: "Ascolta la voce",
     hand: "Pulsanti principali",
@@ -98,7 +100,7 @@ export const general = {
     },
     elsewhere: {
       title: "Sayable è aperta in un’altra scheda",
-      body: "Può salvare una sola scheda alla volta.",
+      body: "Sayable può salvare i dati da una sola scheda alla volta.",
     },
     crash: {
       title: "Qualcosa non ha funzionato",

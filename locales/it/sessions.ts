@@ -11,10 +11,10 @@ export const sessions = {
     matches_one: "{{count}} parola disponibile",
     matches_other: "{{count}} parole disponibili",
     noMatch: "Nessuna parola con queste impostazioni",
-    ownSequence: "Diversa dalla sequenza in Impostazioni.",
+    ownSequence: "Diversa dalla sequenza in Opzioni.",
     useDefault: "Usa la predefinita",
-    scoring: "Autovalutazione",
-    scoringDetail: "Mostra Corretta e Non ancora.",
+    scoring: "Valutarsi da sé",
+    scoringDetail: "Mostra Corretta e Da rivedere.",
     hidePicture: "Nascondi l’immagine fino alla risposta",
     hidePictureDetail: "Per la denominazione su definizione.",
     prompts: "Domande",
@@ -47,11 +47,11 @@ export const sessions = {
     used: "{{label}}, già usato",
   },
   practice: {
-    notYet: "Non ancora",
+    notYet: "Da rivedere",
     tryCue: "Nessun problema. Provi «{{cue}}».",
     tryAgain: "Nessun problema. Riprovi o tocchi Avanti.",
     listenAndSay: "Ascolti, poi ripeta.",
-    sound: "«{{sound}}…»",
+    sound: "{{sound}}…",
     pictureHidden: "Tocchi «Che cos’è» e ascolti",
   },
   describe: {
@@ -97,7 +97,7 @@ export const sessions = {
     stay: "Resta",
   },
   flashcards: {
-    hear: "Ascolta",
+    hear: "Voce",
     show: "Mostra",
     hide: "Nascondi",
     ask: {

@@ -1,5 +1,5 @@
 export const terms = {
-  languages: { en: "Inglese" },
+  languages: { en: "Inglese", es: "Spagnolo", pt: "Portoghese", it: "Italiano", fr: "Francese" },
   parts: {
     practice: "Denominare",
     describe: "Descrivere",

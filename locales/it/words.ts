@@ -44,6 +44,7 @@ export const words = {
     builtInNote: "Le modifiche valgono per tutti i pazienti.",
     word: "Parola",
     type: "Tipo di parola",
+    language: "Lingua",
     category: "Categoria",
     syllables: "Sillabe",
     repeats:
@@ -78,7 +79,7 @@ export const words = {
     restore: "Ripristina",
     restoreTitle: "Ripristinare l’originale?",
     restoreBody:
-      "Tornano immagine, parola, aiuti e voce originali. Le sue modifiche andranno perse.",
+      "Tornano immagine, parola, aiuti e voce originali. Le sue modifiche andranno perse. L’immagine è la stessa in tutte le lingue.",
     leaveTitle: "Uscire senza salvare?",
     leaveBody: "Le modifiche a questa parola andranno perse.",
     keepEditing: "Resta qui",

@@ -42,7 +42,7 @@ export const about = {
       },
       words: {
         title: "Palavras e pistas",
-        body: "Foram escritas e conferidas por um modelo de linguagem. Nenhum profissional de saúde as revisou, e o Sayable não substitui o fonoaudiólogo.",
+        body: "Foram escritas e conferidas por um modelo de linguagem. Nenhum profissional de saúde ou falante nativo as revisou, e o Sayable não substitui o fonoaudiólogo.",
       },
     },
   },

@@ -58,12 +58,14 @@ export const general = {
     ownWords_other:
       "Essa pessoa tem {{count}} palavras próprias, que serão excluídas se você não as mantiver.",
     keepWords: "Manter as palavras",
-    keepWordsDetail: "Elas ficam no Banco de palavras, desativadas.",
+    keepWordsDetail: "Elas ficam em Palavras, desativadas.",
   },
   settings: {
     title: "Ajustes",
     voice: "Voz",
     language: "Idioma da voz e do conteúdo",
+    ownName: "Português",
+    languageFailed: "Não foi possível carregar esse idioma. Conecte-se à internet e tente de novo.",
     slow: "Fala lenta",
     sample: "Ouvir a voz",
     hand: "Botões principais",

@@ -31,7 +31,7 @@ export const reports = {
     practicedItems_one: "{{count}} item já tinha sido treinado, o que pode elevar a pontuação",
     practicedItems_other: "{{count}} itens já tinham sido treinados, o que pode elevar a pontuação",
     practicedBefore: "Já treinada",
-    note: "Nota da pista: {{note}}",
+    note: "Anotação da pista: {{note}}",
     byCueLevel: "Acertos, pelo maior nível de pista usado",
     cuesUsed: "Pistas usadas",
     levelCount: "Nível {{level}}, {{cue}}: {{total}}",
@@ -63,7 +63,7 @@ export const reports = {
       practice:
         "O treino é pontuado pela própria pessoa ou por quem a ajuda. O Sayable não escuta a fala.",
       describe: "A atividade Descrever registra só o uso, sem pontuação.",
-      flashcards: "A atividade Cartões registra só o uso, sem pontuação.",
+      flashcards: "A atividade Figuras registra só o uso, sem pontuação.",
       test: "Pontuado pelo examinador. Esta triagem não tem dados normativos e não é um diagnóstico.",
     },
   },

@@ -51,7 +51,7 @@ export const sessions = {
     tryCue: "Tudo bem. Tente “{{cue}}”.",
     tryAgain: "Tudo bem. Tente de novo ou toque em Próxima.",
     listenAndSay: "Ouça e depois repita.",
-    sound: "“{{sound}}…”",
+    sound: "{{sound}}…",
     pictureHidden: "Toque em Descrição e ouça",
   },
   describe: {
@@ -80,7 +80,7 @@ export const sessions = {
       },
       note: {
         title: "Anote a pista que você deu",
-        body: "Anote antes de marcar. A nota vai para o relatório.",
+        body: "Anote antes de marcar. A anotação vai para o relatório.",
       },
     },
     undo: "Desfazer",

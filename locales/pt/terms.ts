@@ -1,10 +1,10 @@
 export const terms = {
-  languages: { en: "Inglês" },
+  languages: { en: "Inglês", es: "Espanhol", pt: "Português", it: "Italiano", fr: "Francês" },
   parts: {
     practice: "Treino de nomeação",
     describe: "Descrever",
     test: "Teste de nomeação",
-    flashcards: "Cartões",
+    flashcards: "Figuras",
   },
   wordTypes: { noun: "Substantivos", verb: "Verbos", adjective: "Adjetivos" },
   categories: {

@@ -1,6 +1,6 @@
 export const words = {
   words: {
-    title: "Banco de palavras",
+    title: "Palavras",
     add: "Nova palavra",
     customize: "Adaptar",
     search: "Buscar palavras",
@@ -44,6 +44,7 @@ export const words = {
     builtInNote: "As mudanças valem para todos os pacientes.",
     word: "Palavra",
     type: "Tipo de palavra",
+    language: "Idioma",
     category: "Categoria",
     syllables: "Sílabas",
     repeats: "O Sayable já tem esta palavra. Você pode salvar a sua, e as sessões passam a usá-la.",
@@ -54,7 +55,7 @@ export const words = {
     forEveryone: "Para todos. Para reservar a palavra a uma pessoa, escolha-a antes em Pacientes.",
     parts: "Aparece em",
     needsPrompt: "Escolha uma pergunta, e a palavra entra também em Descrever.",
-    flashcardsOnly: "Verbos e adjetivos aparecem só nos Cartões.",
+    flashcardsOnly: "Verbos e adjetivos aparecem só em Figuras.",
     cues: "Pistas",
     cuesWritten_zero: "Opcional",
     cuesWritten_one: "{{count}} escrita",
@@ -77,7 +78,7 @@ export const words = {
     restore: "Restaurar",
     restoreTitle: "Restaurar o original?",
     restoreBody:
-      "A figura, a palavra, as pistas e a voz originais voltam, e suas mudanças são apagadas.",
+      "A figura, a palavra, as pistas e a voz originais voltam, e suas mudanças são apagadas. A imagem é a mesma em todos os idiomas.",
     leaveTitle: "Sair sem salvar?",
     leaveBody: "Suas mudanças nesta palavra serão perdidas.",
     keepEditing: "Continuar editando",

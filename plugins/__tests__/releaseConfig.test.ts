@@ -1,9 +1,12 @@
 import { execSync } from "node:child_process";
 
+import { LANGUAGES } from "../../therapy/vocabulary";
 import withoutCloudBackup from "../withoutCloudBackup";
 
+const USAGES = ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"];
+
 it("gives a release build no internet, microphone, backup or background audio", () => {
-  const { _internal, updates } = JSON.parse(
+  const { _internal, locales, updates } = JSON.parse(
     execSync("npm run --silent expo -- config --type introspect --json", { encoding: "utf8" })
   );
   const { android, ios } = _internal.modResults;
@@ -22,7 +25,11 @@ it("gives a release build no internet, microphone, backup or background audio", 
     Object.keys(ios.infoPlist)
       .filter((key) => /UsageDescription|BackgroundModes/.test(key))
       .toSorted()
-  ).toEqual(["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"]);
+  ).toEqual(USAGES);
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES.toSorted());
+  for (const language of LANGUAGES) {
+    expect(Object.keys(require(`../../${locales[language]}`).ios)).toEqual(USAGES);
+  }
   expect(updates.enabled).toBe(false);
 });
 

@@ -1,10 +1,10 @@
+import { clinic, failing, killAfter, practice, snapshot, stored } from "../../test/fakes/clinic";
 import { launch } from "../../test/fakes/launch";
-import { createFakeStores } from "../../test/fakes/stores";
-import { cue, NEXT, score } from "../../test/fakes/therapy";
+import { NEXT, score } from "../../test/fakes/therapy";
 import { DEFAULT_SETUPS } from "../../therapy/setup";
 import { blankForm } from "../../therapy/wordForm";
-import { activateClient, deleteClient } from "../clientActions";
-import { clientAdded, clientRenamed } from "../clients";
+import { deleteClient } from "../clientActions";
+import { clientRenamed } from "../clients";
 import { NewerFormatError } from "../persistence/format";
 import { DamagedRecordsError, setAside } from "../persistence/records";
 import { wordListToggled } from "../plans";
@@ -13,37 +13,6 @@ import { selectActiveSession } from "../selectors";
 import { beginSession, beginTest, endActiveSession, takeSteps } from "../sessionActions";
 import { saveWord, storePhoto } from "../wordActions";
 import { wordsDeleted } from "../words";
-
-const snapshot = ({ values, contents }) => JSON.stringify([[...values], [...contents]]);
-const failing =
-  (...steps) =>
-  (step) => {
-    if (steps.includes(step)) {
-      throw new Error(`${step} failed`);
-    }
-  };
-
-async function practice(app) {
-  await app.act(beginSession("practice", { ...DEFAULT_SETUPS.practice, order: "fixed" }));
-  await app.act(takeSteps(cue(3), score("correct"), NEXT));
-  await app.act(endActiveSession("complete"));
-  return app.state().runtime.lastEnded;
-}
-
-/** A client with a word of their own, a word list and one report. */
-async function clinic() {
-  const stores = createFakeStores();
-  const app = await launch(stores);
-  const { id } = (await app.act(clientAdded("Zoë"))).payload;
-  await app.act(activateClient(id));
-  const photo = await app.act(storePhoto(new Uint8Array([1])));
-  await app.act(saveWord("new", { ...blankForm(id), text: "Rex", photo }));
-  await app.act(wordListToggled({ clientId: id, ids: ["n_pear"] }));
-  const [wordId] = Object.keys(app.state().customWords);
-  return { stores, app, id, wordId, photo, session: await practice(app) };
-}
-
-const stored = ({ runtime: _runtime, ...slices }) => slices;
 
 describe("opening", () => {
   it("brings everything back, with finished sessions in files and out of the store", async () => {
@@ -67,7 +36,7 @@ describe("opening", () => {
 
   it("writes nothing over data from a newer release", async () => {
     const { stores } = await clinic();
-    stores.values.set("sayable.settings", JSON.stringify({ version: 2, value: {} }));
+    stores.values.set("sayable.settings", JSON.stringify({ version: 999, value: {} }));
     const before = snapshot(stores);
     await expect(launch(stores)).rejects.toBeInstanceOf(NewerFormatError);
     expect(snapshot(stores)).toBe(before);
@@ -132,7 +101,7 @@ describe("a failed write", () => {
     const { stores, app, id, wordId, photo } = await clinic();
     const newPhoto = await app.act(storePhoto(new Uint8Array([2])));
     stores.hooks.fault = failing("setItem", "write");
-    await app.act(saveWord(wordId, { ...blankForm(id), text: "Rex", photo: newPhoto }));
+    await app.act(saveWord(wordId, { ...blankForm(id, "en"), text: "Rex", photo: newPhoto }));
     expect(await stores.files.list("photos")).toEqual([photo, newPhoto]);
 
     stores.hooks.fault = failing();
@@ -146,13 +115,8 @@ it("loses and repeats no trial, at whichever step of filing a session the app is
     const { stores, app, id } = await clinic();
     await app.act(beginSession("practice", DEFAULT_SETUPS.practice));
     await app.act(takeSteps(score("correct"), NEXT, score("incorrect")));
-    let steps = 0;
-    stores.hooks.fault = () =>
-      steps++ < lastStep ? undefined : Promise.reject(new Error("killed"));
-    await app.act(endActiveSession("complete"));
-    wasKilled = steps > lastStep;
+    wasKilled = await killAfter(lastStep, stores, () => app.act(endActiveSession("complete")));
 
-    stores.hooks.fault = failing();
     const reopened = await launch(stores);
     await reopened.act(endActiveSession("complete"));
     const { reports } = await reopened.act(loadHistory(id));
@@ -176,11 +140,11 @@ it("moves a report, with what it says of each word, and deletes it", async () =>
   await app.act(moveReport(session, null));
   expect(await app.act(loadHistory(id))).toEqual({
     reports: [],
-    words: {},
+    wordsIn: {},
     firstPracticed: {},
     unreadable: 0,
   });
-  expect((await app.act(loadHistory(null))).words.n_apple.recent).toEqual([3]);
+  expect((await app.act(loadHistory(null))).wordsIn.en.n_apple.recent).toEqual([3]);
 
   await app.act(deleteReport(await app.act(loadReport(null, session.id))));
   expect(await app.act(loadReport(null, session.id))).toBeUndefined();

@@ -1,4 +1,4 @@
-import { attempt, compact, Mutex } from "es-toolkit";
+import { attempt, compact, isPlainObject, Mutex } from "es-toolkit";
 import { z } from "zod";
 
 import { type Files, OUTBOX_FOLDER } from "../../device/devices";
@@ -15,8 +15,8 @@ export interface Index extends History {
 export type Archive = ReturnType<typeof createArchive>;
 
 // An index is only a cache, so a quick look at it will do.
-const indexSchema = z.custom<Index>((value) =>
-  Array.isArray((value as Partial<Index> | null)?.reports)
+const indexSchema = z.custom<Index>(
+  (value) => isPlainObject(value) && Array.isArray(value.reports) && isPlainObject(value.wordsIn)
 );
 
 const INDEX_NAME = "index";

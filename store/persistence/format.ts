@@ -2,7 +2,7 @@ import { attempt } from "es-toolkit";
 import { z } from "zod";
 
 /** Every stored record and report carries this. docs/storage.md says how to raise it. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export class NewerFormatError extends Error {}
 

@@ -1,30 +1,12 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
+import { LANGUAGES } from "../../therapy/vocabulary";
 import { expect, test } from "./support/app";
+import { findFaults } from "./support/faults";
+import { planFor, seed } from "./support/stored";
 import { SIZES, tour } from "./support/tour";
 
-function findFaults() {
-  const controls = [
-    ...document.querySelectorAll("button, input, textarea, [role=radio], [role=checkbox]"),
-  ];
-  return controls
-    .filter(
-      (control) => control.checkVisibility() && !control.closest("[inert], [aria-hidden=true]")
-    )
-    .flatMap((control) => {
-      const { width, height } = control.getBoundingClientRect();
-      const texts = [...control.querySelectorAll("[dir]:not([aria-hidden])")];
-      return [
-        Math.min(width, height) < 63.5 && `${control.ariaLabel} is ${width}×${height}`,
-        !control.ariaLabel && `${control.outerHTML} has no label`,
-        texts.some(
-          (text) =>
-            text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8
-        ) && `${control.ariaLabel} is cut off`,
-      ];
-    })
-    .filter(Boolean);
-}
+test.slow();
 
 for (const [size, colorScheme] of [
   ["small", "light"],
@@ -34,10 +16,9 @@ for (const [size, colorScheme] of [
     app,
     page,
   }) => {
-    test.slow();
     await page.setViewportSize(SIZES[size]);
     await page.emulateMedia({ colorScheme });
-    await tour({ app, page }, async (name) => {
+    await tour({ app, page }, "en", async (name) => {
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .withTags(["wcag2a", "wcag2aa", "wcag2aaa", "wcag21a", "wcag21aa"])
@@ -49,3 +30,45 @@ for (const [size, colorScheme] of [
     });
   });
 }
+
+for (const [language, size, textScale] of [
+  ...LANGUAGES.slice(1).map((code) => [code, "small", 1]),
+  ...LANGUAGES.map((code) => [code, "small", 2]),
+  ["fr", "sideways", 2],
+  ["es", "phone", 2],
+  ["it", "tablet", 2],
+]) {
+  test(`nothing is cut off: ${language}, ${size}, text at ${100 * textScale}%`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(SIZES[size]);
+    await app.enlargeText(textScale);
+    const faults = [];
+    await tour({ app, page }, language, async (name) => {
+      faults.push(...(await page.evaluate(findFaults)).map((fault) => `${name}: ${fault}`));
+    });
+    expect(faults).toEqual([]);
+  });
+}
+
+test("text follows the browser's font size", async ({ app }) => {
+  await app.enlargeText(1.5);
+  await app.open("/about");
+  await expect(app.text("Count slowly to ten. The word often comes by itself.")).toHaveCSS(
+    "font-size",
+    "24px"
+  );
+});
+
+test("no label, title or address gives the word away, in any part", async ({ app, page }) => {
+  await seed(page, { plan: planFor(["n_key"]) });
+  await app.open();
+  for (const part of ["Naming Practice", "Describe", "Flashcards", "Naming Test"]) {
+    await app.tap(part, "Start");
+    expect((await app.pictured()).text).toBe("key");
+    const exposed = [await page.title(), page.url(), await page.locator("body").ariaSnapshot()];
+    expect(exposed.join(" ")).not.toMatch(/key/i);
+    await page.goBack();
+  }
+});

@@ -1,7 +1,9 @@
 import { readFile } from "node:fs/promises";
 
 import { expect, test } from "./support/app";
+import { findFaults } from "./support/faults";
 import { storedReports } from "./support/stored";
+import { SIZES } from "./support/tour";
 
 const ONE_WORD = ["Naming Practice", "Start", "Correct", "End"];
 
@@ -73,6 +75,17 @@ test("a failed write keeps the work and offers a retry", async ({ app, page }) =
   await app.tap("Try again");
   await expect(page.getByRole("alert")).toBeHidden();
   expect(await storedReports(page)).toHaveLength(1);
+});
+
+test("on the smallest phone, a failed write is shown without crowding a session", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SIZES.small);
+  await app.openDemo("Writes fail");
+  await app.tap("Describe", "Start", "Rhyme");
+  await expect(page.getByRole("alert")).toContainText("Not saved yet");
+  expect(await page.evaluate(findFaults)).toEqual([]);
 });
 
 test("a link to a screen with nothing to show goes Home", async ({ app, page }) => {

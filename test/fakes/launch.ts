@@ -2,15 +2,19 @@ import { openStore } from "../../store/openStore";
 import { retryWrites } from "../../store/reportActions";
 import { makeWord } from "./therapy";
 
-const words = ["apple", "pear", "plum"].map((text) => makeWord(text));
-const content = {
-  pack: { language: "en", words, test: words.map(({ id }) => id) },
-  audioPacks: {},
+const WORDS = {
+  en: ["apple", "pear", "plum"].map((text) => makeWord(text)),
+  es: [makeWord("manzana", { id: "n_apple" }), makeWord("pera", { id: "n_pear" })],
 };
 
+async function load(language) {
+  const words = WORDS[language];
+  return { language, words, test: words.map(({ id }) => id), audioPacks: {} };
+}
+
 /** Opens the real store on fake stores. `act` dispatches, and waits for the writes to settle. */
-export async function launch(stores) {
-  const { store, persistor } = await openStore(stores, { en: async () => content });
+export async function launch(stores, preferred = "en") {
+  const { store, persistor } = await openStore(stores, { preferred: () => preferred, load });
   async function settle() {
     // One write can lead to another, as when a filed session leaves the store.
     for (let round = 0; round < 3; round++) {

@@ -33,7 +33,7 @@ it("has totals that equal the sum of the reports, with tests kept apart", () => 
         sessions.reduce((grown, session) => withSessions(grown, [session]), NO_HISTORY)
       ).toEqual(history);
 
-      const progress = progressOf(history, "all", new Date());
+      const progress = progressOf(history, "en", "all", new Date());
       const reports = sessions.filter(({ part }) => part === "practice").map(reportOf);
       expect(progress.sessions).toBe(reports.length);
       expect(progress.minutes).toBe(
@@ -59,8 +59,8 @@ it("counts local days, and a week as today and the six days before", () => {
     )
   );
   const now = new Date("2027-03-15T00:10");
-  expect(progressOf(history, "all", now)).toMatchObject({ days: 3, sessions: 4 });
-  expect(progressOf(history, "week", now)).toMatchObject({ days: 2, sessions: 3 });
+  expect(progressOf(history, "en", "all", now)).toMatchObject({ days: 3, sessions: 4 });
+  expect(progressOf(history, "en", "week", now)).toMatchObject({ days: 2, sessions: 3 });
 });
 
 it("names the hint that works most often, and never the answer itself", () => {
@@ -70,6 +70,7 @@ it("names the hint that works most often, and never the answer itself", () => {
   ]);
   const { bestCue } = progressOf(
     withSessions(NO_HISTORY, [playAttempts(attempts)]),
+    "en",
     "all",
     new Date()
   );

@@ -25,24 +25,24 @@ const namedAt = (...times) =>
 
 it("moves a word to occasional review after three different local days", () => {
   expect(
-    isLearned(namedAt("2027-03-01T08:00", "2027-03-01T23:30", "2027-03-02T09:00").words.n_a)
+    isLearned(namedAt("2027-03-01T08:00", "2027-03-01T23:30", "2027-03-02T09:00").wordsIn.en.n_a)
   ).toBe(false);
   expect(
-    isLearned(namedAt("2027-03-01T23:59", "2027-03-02T00:01", "2027-03-03T00:01").words.n_a)
+    isLearned(namedAt("2027-03-01T23:59", "2027-03-02T00:01", "2027-03-03T00:01").wordsIn.en.n_a)
   ).toBe(true);
 });
 
 it("follows the calendar when the clocks change", () => {
   // In the tests' zone, November 7 has 25 hours and March 14 has 23.
   expect(new Date("2027-11-08T00:00") - new Date("2027-11-07T00:00")).toBe(25 * 3_600_000);
-  expect(namedAt("2027-11-07T00:10", "2027-11-07T23:50").words.n_a.unaidedDays).toBe(1);
-  expect(namedAt("2027-03-14T00:30", "2027-03-15T00:10").words.n_a.unaidedDays).toBe(2);
+  expect(namedAt("2027-11-07T00:10", "2027-11-07T23:50").wordsIn.en.n_a.unaidedDays).toBe(1);
+  expect(namedAt("2027-03-14T00:30", "2027-03-15T00:10").wordsIn.en.n_a.unaidedDays).toBe(2);
 });
 
 it("starts again when a learned word needs a cue", () => {
   const learned = namedAt("2027-02-01T09:00", "2027-02-02T09:00", "2027-02-03T09:00");
   const after = withSessions(learned, [makeSession(["a"], [cue(1), score("correct"), NEXT])]);
-  expect(after.words.n_a).toMatchObject({ box: 1, unaidedDays: 0, recent: [0, 0, 0, 1] });
+  expect(after.wordsIn.en.n_a).toMatchObject({ box: 1, unaidedDays: 0, recent: [0, 0, 0, 1] });
 });
 
 it("puts missed and heavily cued words first, and words just named last", () => {
@@ -53,7 +53,12 @@ it("puts missed and heavily cued words first, and words just named last", () => 
     [score("incorrect")],
   ]);
   const pool = range(5).map((index) => makeWord(`word${index}`));
-  const drawn = drawByNeed(pool, 5, withSessions(NO_HISTORY, [session]).words, addHours(NOON, 24));
+  const drawn = drawByNeed(
+    pool,
+    5,
+    withSessions(NO_HISTORY, [session]).wordsIn.en,
+    addHours(NOON, 24)
+  );
   expect(drawn.map(({ text }) => text)).toEqual(["word2", "word3", "word1", "word4", "word0"]);
 });
 
@@ -70,7 +75,7 @@ it("never draws outside the pool, and never starves a due word behind ones that 
         // After three weeks every word is due.
         for (const round of range(Math.ceil(pool.length / Math.ceil(count / 5)))) {
           const now = addHours(NOON, 21 * 24 + round);
-          const drawn = drawByNeed(pool, count, history.words, now);
+          const drawn = drawByNeed(pool, count, history.wordsIn.en, now);
           expect(drawn.filter((word) => pool.includes(word))).toHaveLength(
             Math.min(count, pool.length)
           );

@@ -68,7 +68,12 @@ describe("customizing a built-in word", () => {
 
 describe("a new word", () => {
   const check = (changes) =>
-    wordFormSchema(true).safeParse({ ...blankForm(null), photo: "a.jpg", text: "Rex", ...changes });
+    wordFormSchema(true).safeParse({
+      ...blankForm(null, "en"),
+      photo: "a.jpg",
+      text: "Rex",
+      ...changes,
+    });
   const problems = (changes) =>
     check(changes).error?.issues.map(({ path, message }) => `${path.join(".")} ${message}`);
 
@@ -129,4 +134,14 @@ it("keeps the crop a square inside any photo, whatever is tapped", () => {
       }
     )
   );
+});
+
+it("tells words apart by their accents, and still finds them without", () => {
+  const form = toForm(makeWord("avó"));
+  expect(afterRetyping(form, " AVÓ", [form])).toEqual({});
+  expect(afterRetyping(form, "avô", [form]).cues.phrase).toBe("");
+  const listings = listWords(["œuf", "avó", "avô"].map((text) => makeWord(text)));
+  expect(["oeuf", "avo"].map((query) => searchWords(listings, query, "all").length)).toEqual([
+    1, 2,
+  ]);
 });

@@ -1,5 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { escape } from "es-toolkit";
+import { deburr, escape, kebabCase } from "es-toolkit";
 
 /** A report as it is sent, before it is set as plain text or as HTML. */
 export interface Document {
@@ -17,8 +17,8 @@ export interface Letter extends Pick<Document, "subject" | "fileName"> {
   html: string;
 }
 
-export const fileNameFor = (kind: string, time: string | Date): string =>
-  `sayable-${kind}-${lightFormat(time, "yyyy-MM-dd-HHmm")}`;
+export const fileNameFor = (title: string, time: string | Date): string =>
+  `sayable-${kebabCase(deburr(title))}-${lightFormat(time, "yyyy-MM-dd-HHmm")}`;
 
 export function toLetter({
   title,

@@ -42,10 +42,11 @@ export function progressDocument(
   return {
     title: t("report.title", { part: t("progress.title") }),
     subject: t("report.subject", { part: t("progress.title"), date }),
-    fileName: fileNameFor("progress", date),
+    fileName: fileNameFor(t("progress.title"), date),
     facts: [
       t("report.client", { name: clientName }),
       t("progress.period", { period: t(`periods.${period}`), date }),
+      t("report.language", { language: t(`languages.${progress.language}`) }),
     ],
     sections: [
       {

@@ -28,7 +28,7 @@ function settingLines(t: TFunction, { part, settings }: Session): string[] {
     settings.hidePicture && t("report.pictureHidden"),
   ];
   return compact([
-    t("report.wordsFrom", { words: words.join("; ") }),
+    t("report.wordsFrom", { words: words.join(" · ") }),
     part === "describe" &&
       t("report.promptsOffered", { prompts: t(`promptGroups.${settings.prompts}`) }),
     ...(part === "practice" ? practice : []),
@@ -70,7 +70,7 @@ export function sessionDocument(
   return {
     title: session.part === "test" ? t("report.testTitle") : t("report.title", { part }),
     subject: t("report.subject", { part, date }),
-    fileName: fileNameFor(session.part, date),
+    fileName: fileNameFor(part, date),
     facts: [
       t("report.client", { name: clientName }),
       t("report.date", { date, minutes: minutesOf(session.activeMilliseconds) }),
@@ -90,9 +90,11 @@ export function sessionDocument(
       },
       ...itemGroups(t, session).map((group) => ({
         heading: group.heading,
-        lines: group.trials.map(
-          (trial) =>
-            `${trial.index + 1}. ${trial.text}: ${trialPhrases(t, session, history, trial).join(". ")}`
+        lines: group.trials.map((trial) =>
+          t("progress.line", {
+            label: `${trial.index + 1}. ${trial.text}`,
+            value: trialPhrases(t, session, history, trial).join(". "),
+          })
         ),
       })),
     ],

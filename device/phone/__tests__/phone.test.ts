@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -51,6 +51,19 @@ it("keeps the old contents when a write is cut short", async () => {
   });
   await expect(phoneFiles.write("records/a", "newer")).rejects.toThrow("No space");
   expect(await phoneFiles.read("records/a")).toBe("whole");
+});
+
+it("finds its files after an update has moved the documents folder", async () => {
+  const [before, after] = ["before", "after"].map((name) => new Directory(Paths.cache, name));
+  const folder = jest.spyOn(Paths, "document", "get").mockReturnValue(before);
+  before.create();
+  await phoneFiles.write("photos/rex.jpg", "picture");
+  after.create();
+  new Directory(before, "photos").moveSync(after);
+  folder.mockReturnValue(after);
+  expect(await phoneFiles.read("photos/rex.jpg")).toBe("picture");
+  expect(await phoneFiles.uri("photos/rex.jpg")).toMatch(/\/after\/photos\/rex.jpg$/);
+  folder.mockRestore();
 });
 
 it("cuts a clip out of its pack, and plays it even in silent mode", async () => {

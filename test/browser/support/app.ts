@@ -1,13 +1,24 @@
 import { readFileSync } from "node:fs";
 
 import { test as base, expect } from "@playwright/test";
-import { escapeRegExp } from "es-toolkit";
+import { escapeRegExp, memoize } from "es-toolkit";
 
+import { TEXTS } from "../../../locales";
 import { TAP_GAP } from "../../../therapy/tapGate";
+import { tidy } from "../../../therapy/text";
 import { DEMO_PORT } from "./chromium";
 
-export const pack = JSON.parse(readFileSync("assets/content/en.json", "utf8"));
-export const wordOf = (id) => pack.words.find((word) => word.id === id);
+export const packOf = memoize((language) =>
+  JSON.parse(readFileSync(`assets/content/${language}.json`, "utf8"))
+);
+export const pack = packOf("en");
+export const wordOf = (id, language = "en") =>
+  packOf(language).words.find((word) => word.id === id);
+
+const TILE_STATES = Object.values(TEXTS)
+  .flatMap(({ tileStates }) => Object.values(tileStates))
+  .join("|")
+  .replaceAll("{{label}}", "");
 
 /** Notes each clip that really starts, and whether it plays to its end. */
 function listenIn() {
@@ -34,7 +45,7 @@ function drive(page) {
       name:
         name instanceof RegExp
           ? name
-          : new RegExp(`^${escapeRegExp(name)}(, (suggested next|playing|current|used))?$`),
+          : new RegExp(`^${escapeRegExp(tidy(name))}(${TILE_STATES})?$`),
     };
     return page
       .getByRole("button", options)
@@ -69,13 +80,13 @@ function drive(page) {
       await page.getByRole("button", { name: "Open Sayable" }).click();
     },
     /** The built-in word whose picture is showing. */
-    async pictured() {
+    async pictured(language?) {
       const source = await app.part("picture").locator("img").getAttribute("src");
-      return wordOf(/img\/(\w+)\./.exec(source)[1]);
+      return wordOf(/img\/(\w+)\./.exec(source)[1], language);
     },
     /** Checks that the last clip is this one, byte for byte, and that it played to its end. */
-    async expectHeard(key) {
-      const [name, offset, length] = pack.clips[key];
+    async expectHeard(key, language = "en") {
+      const [name, offset, length] = packOf(language).clips[key];
       const wanted = readFileSync(`assets/content/audio/${name}.clips`).toString(
         "base64",
         offset,
@@ -91,6 +102,11 @@ function drive(page) {
       await expect
         .poll(async () => (await page.evaluate(lastClip)) === wanted, { intervals: [200] })
         .toBe(true);
+    },
+    /** As the browser's own setting of font size does. */
+    async enlargeText(scale) {
+      const session = await page.context().newCDPSession(page);
+      await session.send("Page.setFontSizes", { fontSizes: { standard: 16 * scale } });
     },
     heard: () => page.evaluate(() => window.heard),
     async addClient(name) {

@@ -3,6 +3,7 @@ import path from "node:path";
 
 export const APP_PORT = 4871;
 export const DEMO_PORT = 4872;
+export const BARE_PORT = 4873;
 
 const onPath = process.env.PATH.split(path.delimiter)
   .flatMap((folder) =>

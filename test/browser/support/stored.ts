@@ -6,7 +6,7 @@ import { recordKey, writeRecord } from "../../../store/persistence/records";
 import { settings } from "../../../store/settings";
 import { DEFAULT_SETUPS, SETUP_PARTS } from "../../../therapy/setup";
 import { createFakeStores } from "../../fakes/stores";
-import { pack } from "./app";
+import { packOf } from "./app";
 
 export const customWord = (text, changes = {}) => ({
   id: `c_${Buffer.from(text).toString("hex")}`,
@@ -56,7 +56,7 @@ export async function seed(page, { plan, words = [], caseload, ...chosen }) {
   const stores = createFakeStores();
   await writeRecord(stores, "sayable.settings", { ...settings.getInitialState(), ...chosen });
   if (caseload) {
-    await storeSampleCaseload(stores, pack, caseload);
+    await storeSampleCaseload(stores, packOf(chosen.language ?? "en"), caseload);
   }
   if (plan) {
     await writeRecord(stores, recordKey("plans", chosen.activeClientId ?? "none"), plan);

@@ -1,0 +1,10 @@
+import { getLocales } from "expo-localization";
+
+import { firstSpoken } from "../therapy/vocabulary";
+import { loadContent } from "./content";
+import type { Languages } from "./devices";
+
+export const bundledLanguages: Languages = {
+  preferred: () => firstSpoken(getLocales().map(({ languageCode }) => languageCode)),
+  load: loadContent,
+};
