@@ -88,6 +88,9 @@ const Step = styled(Row)`
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: 4px;
+  padding-top: 6px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.hairline};
 `;
 
 const Name = styled.View`

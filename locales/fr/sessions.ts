@@ -36,7 +36,7 @@ export const sessions = {
     next: "Suivant",
     previous: "Retour",
     counter: "{{place}} sur {{total}}",
-    showAnswer: "Voir le mot",
+    showAnswer: "Voir la réponse",
     askName: "Comment ça s’appelle ?",
     noVoice: "Sans voix",
   },
