@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
 import { Choice } from "../components/form";
-
 import { EmptyState, ListScreen } from "../components/screen";
 import { ListTile, useWordSearch } from "../components/words";
 import { goBack } from "../hooks/navigation";

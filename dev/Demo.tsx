@@ -3,7 +3,6 @@ import { useState } from "react";
 import { Button, StyleSheet, Switch, Text, View } from "react-native";
 
 import { COLORS } from "../constants/colors";
-
 import type { Devices } from "../device/devices";
 import { Sayable } from "../Sayable";
 import { storeSampleCaseload } from "./sampleCaseload";

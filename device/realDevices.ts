@@ -5,7 +5,6 @@ import { createBrowserAudio } from "./browser/audio";
 import { claimBrowserStorage } from "./browser/claim";
 import { createBrowserFiles } from "./browser/files";
 import { browserMail } from "./browser/mail";
-
 import { browserPhotos } from "./browser/photos";
 import type { Devices } from "./devices";
 import { bundledLanguages } from "./languages";

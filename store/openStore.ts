@@ -16,7 +16,6 @@ import { createWriteQueue } from "./persistence/writeQueue";
 import { writesSettled } from "./runtime";
 import { selectPhotosInUse } from "./selectors";
 import { recoverSessions } from "./sessionActions";
-
 import { createReducer, type Services, type State } from "./state";
 import { sweepPhotos } from "./wordActions";
 

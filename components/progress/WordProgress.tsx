@@ -5,7 +5,6 @@ import { useWordFinder } from "../../hooks/useSession";
 import { recentPhrase } from "../../therapy/documents/progressDocument";
 import type { Progress } from "../../therapy/progress";
 import { isLearned } from "../../therapy/schedule";
-
 import { PlainRow } from "../form";
 import { Fill, Group, Row } from "../layout";
 import { Picture } from "../picture";

@@ -122,7 +122,7 @@ export function Screen({
               ) : null}
             </Fill>
             {isShort && statusLine}
-          </Header>{" "}
+          </Header>
           {isPainted && children}
         </Fill>
         {!isDockFirst && dock}

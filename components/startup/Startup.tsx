@@ -8,7 +8,6 @@ import { Provider } from "react-redux";
 
 import { FONTS } from "../../constants/type";
 import { SpeakerContext, useDevices } from "../../contexts/devices";
-
 import type { Devices } from "../../device/devices";
 import { createSpeaker } from "../../device/speaker";
 import { i18n } from "../../locales";

@@ -97,7 +97,7 @@ export function WordSection({
             onChange={(language) => onChange({ language })}
           />
         )}
-      </Grid>{" "}
+      </Grid>
     </Card>
   );
 }

@@ -28,11 +28,8 @@ function listenIn() {
     const clip = { src: this.src, rate: this.playbackRate, ended: false };
     await play.call(this);
     window.heard.push(Object.assign(clip, { startedAt: performance.now() }));
-    this.addEventListener(
-      "ended",
-      () => Object.assign(clip, { ended: this.src === clip.src, endedAt: performance.now() }),
-      { once: true }
-    );
+    this.onended = () =>
+      Object.assign(clip, { ended: this.src === clip.src, endedAt: performance.now() });
   };
 }
 

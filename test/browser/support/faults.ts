@@ -49,6 +49,10 @@ export function findFaults() {
       pinned.slice(index + 1).some((other) => overlap(box(control), box(other))) &&
         `${control.ariaLabel} is overlapped`,
     ]),
+    // A browser shows text that is outside a Text component, but a phone raises an error.
+    shown("#root div:not([dir], [dir] *)").some((view) =>
+      [...view.childNodes].some((node) => node instanceof Text)
+    ) && "a view holds bare text",
     ...texts.flatMap((text) => [
       (text.scrollWidth > text.clientWidth + 1 ||
         text.scrollHeight > text.clientHeight + 8 ||
