@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
+import { fold } from "../therapy/text";
 import type { Bank, Sound } from "./bank";
 
 /** Something that the app says. A lead-in is a phrase that must sound unfinished. */
@@ -16,6 +17,9 @@ export const wordsOf = (text: string): string[] =>
     .toLowerCase()
     .replaceAll("’", "'")
     .match(/[\p{L}\d]+('\p{L}+)?/gu) ?? [];
+
+/** With no accents, and with an elided article as a word of its own. */
+export const plainWords = (text: string): string[] => wordsOf(fold(text).replaceAll("'", " "));
 
 export const digest = (data: string | Uint8Array) =>
   createHash("sha256").update(data).digest("hex").slice(0, 12);

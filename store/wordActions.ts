@@ -44,7 +44,6 @@ export const saveWord =
     const earlier: CustomWord | undefined = state.customWords[id];
     const identity = earlier ?? {
       id: `c_${newId()}`,
-
       createdAt: new Date().toISOString(),
     };
     dispatch(customWordSaved({ ...identity, ...form }));

@@ -11,7 +11,7 @@ import { groupBy, partition, sortBy } from "es-toolkit";
 import { z } from "zod";
 
 import { type Entry, readBank } from "../../content/bank";
-import { wordsOf } from "../../content/lines";
+import { plainWords } from "../../content/lines";
 import { areSameWord } from "../../content/plurals";
 import { fold } from "../../therapy/text";
 import { type Language, LANGUAGES } from "../../therapy/vocabulary";
@@ -44,8 +44,7 @@ function stimulus(entry: Entry, kind: Kind): string | Buffer | false {
   return entry.type === "noun" && entry[kind];
 }
 
-const bare = (text: string): string[] =>
-  wordsOf(fold(text).replace(ARTICLES[language], "").replaceAll("'", " "));
+const bare = (text: string): string[] => plainWords(fold(text).replace(ARTICLES[language], ""));
 
 /** The word or one of its accepted names, in the singular or the plural, however it is spaced. */
 function isRight({ text, accepted }: Entry, answer: string): boolean {

@@ -1,10 +1,7 @@
-import { wordsOf } from "../../content/lines";
+import { plainWords } from "../../content/lines";
 import type { Language } from "../../therapy/vocabulary";
 import { RULES } from "./languages";
 import { formsOf } from "../../content/plurals";
-import { fold } from "../../therapy/text";
-
-const plainWords = (text: string) => wordsOf(fold(text).replaceAll("'", " "));
 
 /** The words of `text` that are the target, a form or part of it, or one of its other names. */
 export function giveaways(

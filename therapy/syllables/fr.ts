@@ -6,6 +6,7 @@ const ONE_SOUND = "(?:[bcdfgjklmnpqrstvz]|ch|gn|ll|mm|nn|pp|ss|tt)";
 
 const anyOf = (...patterns: string[]) => new RegExp(patterns.join("|"), "g");
 
+const VOWEL_GROUP = anyOf(`${VOWEL}+`);
 const SILENT_U = anyOf(`(?<=[qg])u(?=${VOWEL})`);
 
 /** An e that is not spoken: pomme, tables, brillent, and between single sounds, as in casserole. */
@@ -26,5 +27,5 @@ const HIATUS = anyOf(
 
 export function fr(word: string): number {
   const spoken = word.replace(SILENT_U, "").replace(MUTE_E, "");
-  return count(spoken, anyOf(`${VOWEL}+`)) + count(spoken, HIATUS);
+  return count(spoken, VOWEL_GROUP) + count(spoken, HIATUS);
 }

@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 
-import { tidy } from "../text";
+import { spelling } from "../text";
 import type { Language } from "../vocabulary";
 import { en } from "./en";
 import { es } from "./es";
@@ -13,7 +13,7 @@ const ESTIMATES: Record<Language, (word: string) => number> = { en, es, pt, it, 
 
 /** A first guess from the spelling, which the Word Editor lets the user correct. */
 export function estimateSyllables(text: string, language: Language): number {
-  const words = tidy(text).toLowerCase().split(/[ -]/).filter(Boolean);
+  const words = spelling(text).split(/[ -]/).filter(Boolean);
   const estimate = (word: string) =>
     Math.max(1, ESTIMATES[language](word.replace(/[^a-zà-ž]/g, "")));
   return Math.max(1, sumBy(words, estimate));
