@@ -1,33 +1,33 @@
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { Startup } from "./components/startup";
+import type { Launch } from "./components/startup/launch";
 import { DevicesContext } from "./contexts/devices";
+import { Translated } from "./contexts/texts";
 import { Themed } from "./contexts/theme";
-import type { Devices } from "./device/devices";
-import { i18n } from "./locales";
+
+import { GestureRoot } from "./hooks/motion";
 
 void preventAutoHideAsync();
 
 const routes = require.context("./app");
 
-/** The whole app, on whichever devices an entry point hands in. */
-export function Sayable({ devices }: { devices: Devices }) {
+/** The whole app, on whichever devices an entry point has launched it. */
+export function Sayable({ launch }: { launch: Launch }) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StatusBar style="auto" />
-      <DevicesContext value={devices}>
-        <I18nextProvider i18n={i18n}>
+      <DevicesContext value={launch.devices}>
+        <Translated>
           <Themed>
-            <Startup>
+            <Startup launch={launch}>
               <ExpoRoot context={routes} />
             </Startup>
           </Themed>
-        </I18nextProvider>
+        </Translated>
       </DevicesContext>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

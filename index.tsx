@@ -3,6 +3,7 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
+import { launchOn } from "./components/startup/launch";
 import { keptOffline } from "./device/browser/offline";
 import { createRealDevices } from "./device/realDevices";
 import { Sayable } from "./Sayable";
@@ -12,4 +13,5 @@ if (Platform.OS === "web" && !__DEV__ && isSecureContext) {
   devices.languages = keptOffline(devices.languages);
 }
 
-registerRootComponent(() => <Sayable devices={devices} />);
+const launch = launchOn(devices);
+registerRootComponent(() => <Sayable launch={launch} />);

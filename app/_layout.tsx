@@ -1,14 +1,14 @@
 import { type ErrorBoundaryProps, router, Stack } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "styled-components/native";
 
 import { Button } from "../components/button";
 import { Trouble } from "../components/startup";
+import { useTexts } from "../contexts/texts";
+import { useStillness } from "../hooks/motion";
 
 export default function Layout() {
   const { colors } = useTheme();
-  const isStill = useReducedMotion();
+  const isStill = useStillness();
   return (
     <Stack
       screenOptions={{
@@ -23,7 +23,7 @@ export default function Layout() {
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  const t = useTexts();
   function recover(): void {
     router.replace("/");
     void retry();

@@ -1,15 +1,15 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 
 import { LinkRow, PlainRow, RowLabel } from "../components/form";
 import { Group, Halves } from "../components/layout";
 import { ScrollScreen } from "../components/screen";
 import type { IconName } from "../constants/glyphs";
+import { useTexts } from "../contexts/texts";
 import type { en } from "../locales/en";
 
 export default function About() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const point = (key: keyof typeof en.about.points, icon: IconName) => (
     <PlainRow>
       <RowLabel

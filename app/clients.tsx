@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { Button } from "../components/button";
 import { ClientList, DeleteClientDialog, type Listed, NameDialog } from "../components/clients";
 import { Grid } from "../components/layout";
+import { useTexts } from "../contexts/texts";
 import { wordListHref } from "../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { activateClient } from "../store/clientActions";
@@ -13,7 +13,7 @@ import { clientRenamed } from "../store/clients";
 import { selectActiveClientId } from "../store/selectors";
 
 export default function Clients() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const activeId = useAppSelector(selectActiveClientId);
   const [dialog, setDialog] = useState<{ kind: "rename" | "delete"; id: string; name: string }>();

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
-
 import modelCredits from "../assets/content/modelCredits.json";
 import photoCredits from "../assets/content/photoCredits.json";
 import { PlainRow, RowLabel } from "../components/form";
 import { Group } from "../components/layout";
 import { ListScreen } from "../components/screen";
 import { CREDITS } from "../constants/credits";
+import { useTexts } from "../contexts/texts";
 import { useAppSelector } from "../hooks/useStore";
 
 const SHARED_CREDITS = [
@@ -15,7 +14,7 @@ const SHARED_CREDITS = [
 ];
 
 export default function Credits() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { language, speakers } = useAppSelector((state) => state.pack);
   const voices = speakers.map((speaker) => ({
     ...speaker,

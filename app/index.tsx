@@ -1,7 +1,5 @@
 import { chunk } from "es-toolkit";
 import { router } from "expo-router";
-import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { Button } from "../components/button";
@@ -9,32 +7,23 @@ import { PartTile, Shortcuts } from "../components/home";
 import { Fill, Row } from "../components/layout";
 import { Page } from "../components/screen";
 import { Text } from "../components/text";
+import { useTexts } from "../contexts/texts";
 import { useClientName, useHistory } from "../hooks/useClient";
-import { useAppSelector, useAppStore } from "../hooks/useStore";
-import { selectActiveClientId, selectListings, selectWordsById } from "../store/selectors";
+import { useHeadStart } from "../hooks/useHeadStart";
+import { useAppSelector } from "../hooks/useStore";
+import { selectActiveClientId } from "../store/selectors";
 import { PARTS } from "../therapy/vocabulary";
 
 const PLACES = ["words", "clients", "reports", "settings"] as const;
 
-/** Once Home is painted, so that neither it nor the next screen waits for the sorting. */
-function useWordsSortedAhead(): void {
-  const store = useAppStore();
-  useEffect(() => {
-    const sort = (): void =>
-      [selectListings, selectWordsById].forEach((select) => select(store.getState()));
-    const timer = setTimeout(sort, 100);
-    return () => clearTimeout(timer);
-  }, [store]);
-}
-
 export default function Home() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isWide, gap } = useTheme().layout;
   const clientId = useAppSelector(selectActiveClientId);
   const name = useClientName(clientId);
   // Read ahead, so that Start, the summary and Reports need not wait for it.
   useHistory(clientId);
-  useWordsSortedAhead();
+  useHeadStart();
 
   return (
     <Page>

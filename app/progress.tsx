@@ -1,6 +1,5 @@
 import { Redirect } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
 import { Choices, languageOptions } from "../components/form";
@@ -9,6 +8,7 @@ import { Overview, WordProgress } from "../components/progress";
 import { WithHistory } from "../components/report";
 import { ListScreen } from "../components/screen";
 import { SendButtons } from "../components/send";
+import { useTexts } from "../contexts/texts";
 import { useClientName, useRouteClient } from "../hooks/useClient";
 import { useAppSelector } from "../hooks/useStore";
 import { progressDocument } from "../therapy/documents/progressDocument";
@@ -17,7 +17,7 @@ import { type Period, PERIODS, progressOf } from "../therapy/progress";
 import type { Language } from "../therapy/vocabulary";
 
 export default function ProgressRoute() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isRoomy } = useTheme().layout;
   const clientId = useRouteClient();
   const name = useClientName(clientId ?? null);

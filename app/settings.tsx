@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { CueSequence } from "../components/cue-sequence";
 import { Dialog } from "../components/dialog";
@@ -9,6 +8,7 @@ import { LanguageChoice } from "../components/language";
 import { Group, Halves, Inset } from "../components/layout";
 import { ScrollScreen } from "../components/screen";
 import { SpokenRow } from "../components/session";
+import { useTexts } from "../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { usePrepared, useVoice } from "../hooks/useVoice";
 import { selectBuiltInsById } from "../store/selectors";
@@ -20,7 +20,7 @@ import { isBuiltInId } from "../therapy/word";
 const sampleOf = ({ words }: ContentPack) => words[0].cues[0];
 
 export default function SettingsRoute() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const voice = useVoice();
   const { slowSpeech, cueSequence, autoCueSeconds, enabledOverrides, hand } = useAppSelector(

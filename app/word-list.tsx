@@ -1,11 +1,11 @@
 import { Redirect } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
 import { Choice } from "../components/form";
 import { EmptyState, ListScreen } from "../components/screen";
 import { ListTile, useWordSearch } from "../components/words";
+import { useTexts } from "../contexts/texts";
 import { goBack } from "../hooks/navigation";
 import { useClientName, useRouteClient } from "../hooks/useClient";
 import { useAppSelector } from "../hooks/useStore";
@@ -20,15 +20,15 @@ export default function WordListRoute() {
 }
 
 function WordList({ clientId }: { clientId: ClientId }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { width, textScale } = useTheme().layout;
   const name = useClientName(clientId);
   const audience = useAppSelector((state) => selectAudience(state, clientId));
   const count = useAppSelector((state) => selectListSize(state, clientId));
-  const { found, renderSearch } = useWordSearch(NOUN_CATEGORIES);
   // The list as it was when asked for, so that a picture does not vanish from under the finger.
   const [chosen, setChosen] = useState<string[]>();
-  const words = found.filter(
+  const { words, renderSearch } = useWordSearch(
+    NOUN_CATEGORIES,
     (word) => chosen?.includes(word.id) ?? isAvailable(word, "practice", audience)
   );
 

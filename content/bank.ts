@@ -3,8 +3,9 @@ import path from "node:path";
 
 import { isEqual, uniqWith } from "es-toolkit";
 import { parse } from "yaml";
-import { z } from "zod";
+import * as v from "valibot";
 
+import { completeRecord, integer, positiveInteger } from "../therapy/schemas";
 import {
   CATEGORIES,
   type Category,
@@ -16,100 +17,111 @@ import {
   type WordType,
 } from "../therapy/vocabulary";
 
-const text = z.string().trim().min(1);
-const concept = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+const text = v.pipe(v.string(), v.trim(), v.nonEmpty());
+const concept = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/));
 
-const wordSchema = z.strictObject({
-  text: text.optional(),
-  accepted: z.array(text).default([]),
-  syllables: z.int().min(1),
-  phonemes: text.optional(),
+const wordSchema = v.strictObject({
+  text: v.optional(text),
+  accepted: v.optional(v.array(text), []),
+  syllables: positiveInteger,
+  phonemes: v.optional(text),
 });
 
-const nounSchema = wordSchema
-  .extend({
-    gender: z.enum(["m", "f"]).optional(),
-    article: text.optional(),
+const nounSchema = v.pipe(
+  v.strictObject({
+    ...wordSchema.entries,
+    gender: v.optional(v.picklist(["m", "f"])),
+    article: v.optional(text),
     firstSound: text,
     lastSound: text,
-    rhyme: text.optional(),
-    nearRhyme: text.optional(),
+    rhyme: v.optional(text),
+    nearRhyme: v.optional(text),
     describe: text,
     sentence: text,
     phrase: text,
-    answers: z.partialRecord(z.enum(MEANING_PROMPTS), text),
-    person: z.literal(true).optional(),
-  })
-  .refine((noun) => !(noun.rhyme && noun.nearRhyme), "Give a rhyme or a nearRhyme, not both");
+    answers: v.record(v.picklist(MEANING_PROMPTS), text),
+    person: v.optional(v.literal(true)),
+  }),
+  v.check((noun) => !(noun.rhyme && noun.nearRhyme), "Give a rhyme or a nearRhyme, not both")
+);
 
-const soundSchema = z.strictObject({
+const soundSchema = v.strictObject({
   shown: text,
   phonemes: text,
   /** Which part of the spoken `phonemes` is the sound. Left out, all of it is. */
-  keep: z
-    .enum(["hiss", "hum", "buzz", "held", "stretched", "clipped", "release", "vowel"])
-    .optional(),
+  keep: v.optional(
+    v.picklist(["hiss", "hum", "buzz", "held", "stretched", "clipped", "release", "vowel"])
+  ),
 });
-const soundsSchema = z.record(
+const soundsSchema = v.record(
   text,
-  z.union([
-    z.strictObject({ first: soundSchema, last: soundSchema }),
-    soundSchema.transform((sound) => ({ first: sound, last: sound })),
+  v.union([
+    v.strictObject({ first: soundSchema, last: soundSchema }),
+    v.pipe(
+      soundSchema,
+      v.transform((sound) => ({ first: sound, last: sound }))
+    ),
   ])
 );
 
-const promptsSchema = z.strictObject({
-  questions: z.record(z.enum(PROMPTS), text),
-  personQuestions: z.partialRecord(z.enum(PROMPTS), text),
-  sentenceQuestions: z.record(z.enum(SENTENCE_PROMPTS), text),
-  syllables: z.array(text),
+const promptsSchema = v.strictObject({
+  questions: completeRecord(PROMPTS, text),
+  personQuestions: v.record(v.picklist(PROMPTS), text),
+  sentenceQuestions: completeRecord(SENTENCE_PROMPTS, text),
+  syllables: v.array(text),
   noRhyme: text,
 });
 
-const voiceSchema = z.strictObject({
-  edition: z.int(),
-  speakers: z.record(text, z.number()),
-  speed: z.number().positive(),
+const voiceSchema = v.strictObject({
+  edition: integer,
+  speakers: v.record(text, v.number()),
+  speed: v.pipe(v.number(), v.gtValue(0)),
   espeak: text,
   passage: text,
-  carrier: z.strictObject({ phonemes: text, pause: z.int().positive(), sequel: text }),
-  tail: z.int(),
-  rewrites: z.array(z.tuple([z.string(), z.string()])).default([]),
-  respellings: z.record(text, text).default({}),
+  carrier: v.strictObject({ phonemes: text, pause: positiveInteger, sequel: text }),
+  tail: integer,
+  rewrites: v.optional(v.array(v.strictTuple([v.string(), v.string()])), []),
+  respellings: v.optional(v.record(text, text), {}),
 });
 
-const recordingsSchema = z.record(
+const recordingsSchema = v.record(
   text,
-  z.strictObject({ file: text, author: text, license: text })
+  v.strictObject({ file: text, author: text, license: text })
 );
 
 type Written =
-  | ({ type: "noun" } & z.infer<typeof nounSchema>)
-  | ({ type: "verb" | "adjective" } & z.infer<typeof wordSchema>);
+  | ({ type: "noun" } & v.InferOutput<typeof nounSchema>)
+  | ({ type: "verb" | "adjective" } & v.InferOutput<typeof wordSchema>);
 export type Entry = Written & { id: string; text: string; category: Category; file: string };
 export type Noun = Extract<Entry, { type: "noun" }>;
-export type Sound = z.infer<typeof soundSchema>;
-export type Voice = z.infer<typeof voiceSchema>;
+export type Sound = v.InferOutput<typeof soundSchema>;
+export type Voice = v.InferOutput<typeof voiceSchema>;
 export type Bank = ReturnType<typeof readBank>;
 
 const wordId = (type: WordType, key: string) => `${type[0]}_${key.replaceAll("-", "_")}`;
 
-function readYaml<Value>(file: string, schema: z.ZodType<Value>): Value {
+function readYaml<Value>(file: string, schema: v.GenericSchema<unknown, Value>): Value {
   try {
-    return schema.parse(parse(readFileSync(file, "utf8")));
+    return v.parse(schema, parse(readFileSync(file, "utf8")));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    const reason = v.isValiError(error) ? v.summarize(error.issues) : String(error);
     throw new Error(`${file}\n${reason}`, { cause: error });
   }
 }
 
 function readTheme(file: string, category: Category): Record<string, Written> {
   const type = category === "actions" ? "verb" : category === "qualities" ? "adjective" : "noun";
-  const schema: z.ZodType<Written> =
+  const schema: v.GenericSchema<unknown, Written> =
     type === "noun"
-      ? nounSchema.transform((noun): Written => ({ ...noun, type }))
-      : wordSchema.transform((word): Written => ({ ...word, type }));
-  return readYaml(file, z.record(concept, schema));
+      ? v.pipe(
+          nounSchema,
+          v.transform((noun): Written => ({ ...noun, type }))
+        )
+      : v.pipe(
+          wordSchema,
+          v.transform((word): Written => ({ ...word, type }))
+        );
+  return readYaml(file, v.record(concept, schema));
 }
 
 function readCategory(folder: string, category: Category): Entry[] {
@@ -145,7 +157,10 @@ function readRecordings(folder: string) {
 /** Everything written for one language. Entries are in pack order: category, file, entry. */
 export function readBank(content: string, language: Language) {
   const folder = path.join(content, language);
-  const test = readYaml(path.join(folder, "test.yaml"), z.array(concept).length(TEST_LENGTH));
+  const test = readYaml(
+    path.join(folder, "test.yaml"),
+    v.pipe(v.array(concept), v.length(TEST_LENGTH))
+  );
   return {
     language,
     entries: CATEGORIES.flatMap((category) => readCategory(folder, category)),

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { type ContentPack, contentPackSchema, type PackWord } from "../therapy/contentPack";
 import { CUE_KINDS, CUE_LEVELS, MEANING_PROMPTS, PARTS, PROMPTS } from "../therapy/vocabulary";
 import { imageOf } from "../therapy/word";
@@ -81,7 +83,7 @@ export function questionRecords(
     return [id, { ...ask(prompts.questions[id]), person: person && ask(person) }];
   });
   const sentenceQuestions = Object.entries(prompts.sentenceQuestions);
-  return contentPackSchema.pick({ questions: true, sentenceQuestions: true }).parse({
+  return v.parse(v.pick(contentPackSchema, ["questions", "sentenceQuestions"]), {
     questions: Object.fromEntries(questions),
     sentenceQuestions: Object.fromEntries(sentenceQuestions.map(([id, text]) => [id, ask(text)])),
   });

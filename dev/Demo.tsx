@@ -2,6 +2,7 @@ import { xor } from "es-toolkit";
 import { useState } from "react";
 import { Button, StyleSheet, Switch, Text, View } from "react-native";
 
+import { type Launch, launchOn } from "../components/startup/launch";
 import { COLORS } from "../constants/colors";
 import type { Devices } from "../device/devices";
 import { Sayable } from "../Sayable";
@@ -13,7 +14,7 @@ const SAMPLE_CASELOAD = "Sample caseload";
 /** Asks which stand-ins to hand in, and then opens the app on them. */
 export function Demo({ real }: { real: Devices }) {
   const [chosen, setChosen] = useState([SAMPLE_CASELOAD]);
-  const [devices, setDevices] = useState<Devices>();
+  const [launch, setLaunch] = useState<Launch>();
 
   async function open(): Promise<void> {
     if (chosen.includes(SAMPLE_CASELOAD)) {
@@ -22,11 +23,12 @@ export function Demo({ real }: { real: Devices }) {
         reportsEach: 28,
       });
     }
-    setDevices(chosen.reduce((changed, name) => STAND_INS[name]?.(changed) ?? changed, real));
+    const devices = chosen.reduce((changed, name) => STAND_INS[name]?.(changed) ?? changed, real);
+    setLaunch(launchOn(devices));
   }
 
-  if (devices) {
-    return <Sayable devices={devices} />;
+  if (launch) {
+    return <Sayable launch={launch} />;
   }
   return (
     <View style={styles.page}>

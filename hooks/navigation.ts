@@ -49,11 +49,11 @@ export function useLeaveGuard(isGuarded: boolean) {
 const holdUnload = (event: Event): void => event.preventDefault();
 
 /** Has a browser ask before it reloads or closes the page. */
-export function useUnloadGuard(): void {
+export function useUnloadGuard(isGuarded: boolean): void {
   useEffect(() => {
-    if (Platform.OS === "web") {
+    if (isGuarded && Platform.OS === "web") {
       addEventListener("beforeunload", holdUnload);
       return () => removeEventListener("beforeunload", holdUnload);
     }
-  }, []);
+  }, [isGuarded]);
 }

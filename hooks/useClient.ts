@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../contexts/texts";
 import { loadHistory } from "../store/reportActions";
 import { selectHistory } from "../store/selectors";
 import type { ClientId } from "../therapy/client";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 export function useClientName(clientId: ClientId): string {
-  const { t } = useTranslation();
+  const t = useTexts();
   return useAppSelector((state) => state.clients[clientId ?? ""]?.name) ?? t("clients.none");
 }
 

@@ -1,3 +1,7 @@
+import { noop } from "es-toolkit";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { useEffect } from "react";
+
 import { selectBuiltInsById, selectWordsById } from "../store/selectors";
 import { takeSteps } from "../store/sessionActions";
 import type { Session, Step, Trial } from "../therapy/session";
@@ -19,12 +23,21 @@ export function useWordFinder({
   };
 }
 
-/** Where the active session stands. `upcoming` is this word and the next. */
+/** Where a session stands. `upcoming` is this word and the next. The screen stays awake for it. */
 export function useCurrentItem(session: Session) {
   const dispatch = useAppDispatch();
   const wordOf = useWordFinder(session);
-  const { trials, position } = session;
+  const { id, trials, position } = session;
+  const hasBegun = useAppSelector((state) => id in state.sessions);
+  useEffect(() => {
+    if (hasBegun) {
+      const activated = activateKeepAwakeAsync(id).catch(noop);
+      return () => void activated.then(() => deactivateKeepAwake(id)).catch(noop);
+    }
+  }, [hasBegun, id]);
   return {
+    /** False while it is only planned, and drawn out of sight. */
+    hasBegun,
     trial: trials[position],
     word: wordOf(trials[position]),
     upcoming: trials.slice(position, position + 2).map(wordOf),

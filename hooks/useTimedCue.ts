@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import type { CueLevel } from "../therapy/vocabulary";
@@ -16,7 +17,8 @@ export function useTimedCue(
   { seconds, position, level, isPaused }: Timing,
   giveCue: (level: CueLevel) => void
 ): void {
-  const isWaiting = useForeground() && !isPaused && seconds > 0;
+  const isFocused = useIsFocused();
+  const isWaiting = useForeground() && isFocused && !isPaused && seconds > 0;
   const give = useEffectEvent(giveCue);
   useEffect(() => {
     if (isWaiting && level) {

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import "intl-pluralrules";
 
-import { mapValues } from "es-toolkit";
+import { mapValues, memoize } from "es-toolkit";
 import { createInstance } from "i18next";
 
 import { en } from "./en";
@@ -28,3 +28,14 @@ void i18n.init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+const dateFormat = memoize(
+  ({ language, ...styles }: Intl.DateTimeFormatOptions & { language?: string }) =>
+    new Intl.DateTimeFormat(language, styles),
+  { getCacheKey: JSON.stringify }
+);
+
+// i18next's own makes a format for every date that it is given, and keeps them all.
+i18n.services.formatter?.add("datetime", (date, language, { dateStyle, timeStyle }) =>
+  dateFormat({ language, dateStyle, timeStyle }).format(date)
+);

@@ -24,9 +24,10 @@ import {
   selectHistory,
   selectOtherDeck,
   selectPool,
+  selectSetup,
 } from "./selectors";
 import { sessionChanged, sessionReleased } from "./sessions";
-import type { Thunk } from "./state";
+import type { State, Thunk } from "./state";
 
 const keep =
   (session: Session): Thunk =>
@@ -61,34 +62,28 @@ export const takeSteps =
     }
   };
 
-const begin =
-  (part: Part, clientId: ClientId, setup: Setup, items: Item[]): Thunk =>
-  (dispatch, getState) => {
-    if (items.length === 0) {
-      return;
-    }
-    dispatch(endActiveSession("abandoned"));
-    const { language, autoCueSeconds, cueSequence: usualSequence } = getState().settings;
-    const cueSequence = setup.cueSequence ?? usualSequence;
-    const settings = {
-      ...setup,
-      cueSequence,
-      autoCueSeconds,
-      hidePicture: setup.hidePicture && canHidePicture(cueSequence),
-    };
-    dispatch(
-      keep(
-        startSession(
-          { id: newId(), clientId, part, language, settings },
-          items,
-          new Date().toISOString()
-        )
-      )
-    );
+/** A session that could begin now, or undefined if it has no items. */
+function plan(
+  state: State,
+  part: Part,
+  clientId: ClientId,
+  setup: Setup,
+  items: Item[]
+): Session | undefined {
+  const { language, autoCueSeconds, cueSequence: usualSequence } = state.settings;
+  const cueSequence = setup.cueSequence ?? usualSequence;
+  const settings = {
+    ...setup,
+    cueSequence,
+    autoCueSeconds,
+    hidePicture: setup.hidePicture && canHidePicture(cueSequence),
   };
+  const about = { id: newId(), clientId, part, language, settings };
+  return items.length > 0 ? startSession(about, items, new Date().toISOString()) : undefined;
+}
 
-export const beginSession =
-  (part: SetupPart, setup: Setup): Thunk<Promise<void>> =>
+const planDraw =
+  (part: SetupPart, setup: Setup): Thunk<Promise<Session | undefined>> =>
   async (dispatch, getState) => {
     const clientId = selectActiveClientId(getState());
     // Practice still starts when the history cannot be read: every word then counts as new.
@@ -102,8 +97,37 @@ export const beginSession =
       wordRecords(history, getState().pack.language),
       new Date()
     );
-    dispatch(begin(part, clientId, setup, items));
+    return plan(getState(), part, clientId, setup, items);
   };
+
+/** The active client's next session of a part, as it is set up for them. */
+export const planPart =
+  (part: Part): Thunk<Promise<Session | undefined>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const clientId = selectActiveClientId(state);
+    if (part !== "test") {
+      return dispatch(planDraw(part, selectSetup(state, clientId, part)));
+    }
+    const items = compact(state.pack.test.map((id) => selectBuiltInsById(state)[id]));
+    return plan(state, part, clientId, TEST_SETUP, items);
+  };
+
+/** Its clock starts now, however long ago it was planned. */
+export const beginPlanned =
+  (planned: Session | undefined): Thunk =>
+  (dispatch) => {
+    if (planned) {
+      const items = planned.trials.map(({ wordId, text }) => ({ id: wordId, text }));
+      dispatch(endActiveSession("abandoned"));
+      dispatch(keep(startSession(planned, items, new Date().toISOString())));
+    }
+  };
+
+export const beginSession =
+  (part: SetupPart, setup: Setup): Thunk<Promise<void>> =>
+  async (dispatch) =>
+    dispatch(beginPlanned(await dispatch(planDraw(part, setup))));
 
 export const switchDeck =
   (session: Session): Thunk =>
@@ -118,20 +142,13 @@ export const switchDeck =
     dispatch(takeSteps({ kind: "switchDeck", items }));
   };
 
-export const beginTest = (): Thunk => (dispatch, getState) => {
-  const state = getState();
-  const items = compact(state.pack.test.map((id) => selectBuiltInsById(state)[id]));
-  dispatch(begin("test", selectActiveClientId(state), TEST_SETUP, items));
-};
-
 /** Practices some words of an earlier session again, for the same client and with the same cues. */
-export const beginRepeat = ({ clientId, settings }: Session, items: Item[]): Thunk =>
-  begin(
-    "practice",
-    clientId,
-    { ...settings, source: "missed", count: items.length },
-    shuffle(items)
-  );
+export const beginRepeat =
+  ({ clientId, settings }: Session, items: Item[]): Thunk =>
+  (dispatch, getState) => {
+    const setup: Setup = { ...settings, source: "missed", count: items.length };
+    dispatch(beginPlanned(plan(getState(), "practice", clientId, setup, shuffle(items))));
+  };
 
 /**
  * Files what cannot be resumed: a test, a session in another language than the present one, and a

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { z } from "zod";
+import * as v from "valibot";
 
+import { integer } from "../therapy/schemas";
 import { cueSequenceSchema } from "../therapy/setup";
 import { CUE_LEVELS, LANGUAGES } from "../therapy/vocabulary";
 import { clientRemoved } from "./clients";
@@ -9,18 +10,18 @@ import { wordsDeleted } from "./words";
 
 export const HANDS = ["left", "right"] as const;
 
-export const settingsSchema = z.object({
-  language: z.enum(LANGUAGES),
-  slowSpeech: z.boolean(),
+export const settingsSchema = v.object({
+  language: v.picklist(LANGUAGES),
+  slowSpeech: v.boolean(),
   cueSequence: cueSequenceSchema,
-  autoCueSeconds: z.int(),
+  autoCueSeconds: integer,
   /** By word id. A word is on unless it is false here. */
-  enabledOverrides: z.record(z.string(), z.boolean()),
+  enabledOverrides: v.record(v.string(), v.boolean()),
   /** The side that the main buttons sit on. */
-  hand: z.enum(HANDS),
-  activeClientId: z.string().nullable(),
+  hand: v.picklist(HANDS),
+  activeClientId: v.nullable(v.string()),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 const initialState: Settings = {
   language: "en",

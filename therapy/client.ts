@@ -1,20 +1,20 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { SETUP_PARTS, setupSchema } from "./setup";
 import { typedText } from "./text";
 
 export const NAME_LIMIT = 40;
-export const nameSchema = typedText(NAME_LIMIT).min(1, "required");
+export const nameSchema = v.pipe(typedText(NAME_LIMIT), v.nonEmpty("required"));
 
-export const clientSchema = z.object({ id: z.string(), name: z.string(), createdAt: z.string() });
-export type Client = z.infer<typeof clientSchema>;
+export const clientSchema = v.object({ id: v.string(), name: v.string(), createdAt: v.string() });
+export type Client = v.InferOutput<typeof clientSchema>;
 
 /** What a therapist has set up for one client. */
-export const planSchema = z.object({
-  setups: z.partialRecord(z.enum(SETUP_PARTS), setupSchema),
-  wordList: z.array(z.string()),
+export const planSchema = v.object({
+  setups: v.record(v.picklist(SETUP_PARTS), setupSchema),
+  wordList: v.array(v.string()),
 });
-export type Plan = z.infer<typeof planSchema>;
+export type Plan = v.InferOutput<typeof planSchema>;
 
 /** Null stands for "No client", which has a plan and reports like anyone else. */
 export type ClientId = string | null;

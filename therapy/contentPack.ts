@@ -1,5 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 
+import { completeRecord, integer, positiveInteger } from "./schemas";
 import {
   CATEGORIES,
   CUE_KINDS,
@@ -12,58 +13,66 @@ import {
   WORD_TYPES,
 } from "./vocabulary";
 
+const text = v.pipe(v.string(), v.nonEmpty());
+
 /** A key of `clips`: the hash of what is said and of the voice that says it. */
-const clipKey = z.string().min(1);
+const clipKey = text;
 
-const question = z.strictObject({ text: z.string().min(1), audio: clipKey });
+const question = v.strictObject({ text, audio: clipKey });
 
-const packWord = z.strictObject({
-  id: z.string().regex(/^[nva]_[a-z0-9_]+$/),
-  text: z.string().min(1),
-  accepted: z.array(z.string()),
-  type: z.enum(WORD_TYPES),
-  category: z.enum(CATEGORIES),
-  syllables: z.int().min(1),
+const packWord = v.strictObject({
+  id: v.pipe(text, v.regex(/^[nva]_[a-z0-9_]+$/)),
+  text,
+  accepted: v.array(v.string()),
+  type: v.picklist(WORD_TYPES),
+  category: v.picklist(CATEGORIES),
+  syllables: positiveInteger,
   /** Relative to the pack's own file. */
-  image: z.string().min(1),
+  image: text,
   audio: clipKey,
-  parts: z.array(z.enum(PARTS)),
+  parts: v.array(v.picklist(PARTS)),
   /** Its questions say "they", not "it". */
-  person: z.literal(true).optional(),
+  person: v.optional(v.literal(true)),
   /** All six for a noun, and none otherwise. The written word alone has no audio. */
-  cues: z.array(
-    z.strictObject({
-      level: z.literal(CUE_LEVELS),
-      kind: z.enum(Object.values(CUE_KINDS)),
-      text: z.string().min(1),
-      audio: clipKey.optional(),
+  cues: v.array(
+    v.strictObject({
+      level: v.picklist(CUE_LEVELS),
+      kind: v.picklist(Object.values(CUE_KINDS)),
+      text,
+      audio: v.optional(clipKey),
     })
   ),
   /** Meaning prompts, then the four sound prompts. */
-  prompts: z.array(
-    z.strictObject({
-      id: z.enum(PROMPTS),
-      answer: z.string().min(1),
+  prompts: v.array(
+    v.strictObject({
+      id: v.picklist(PROMPTS),
+      answer: text,
       audio: clipKey,
       /** The answer only nearly rhymes. */
-      near: z.literal(true).optional(),
+      near: v.optional(v.literal(true)),
     })
   ),
 });
 
 /** The shape of `assets/content/<language>.json`. The studio and the tests validate with it. */
-export const contentPackSchema = z.strictObject({
-  language: z.enum(LANGUAGES),
-  words: z.array(packWord),
-  test: z.array(z.string()).length(TEST_LENGTH),
-  questions: z.record(z.enum(PROMPTS), question.extend({ person: question.optional() })),
-  sentenceQuestions: z.record(z.enum(SENTENCE_PROMPTS), question),
+export const contentPackSchema = v.strictObject({
+  language: v.picklist(LANGUAGES),
+  words: v.array(packWord),
+  test: v.pipe(v.array(text), v.length(TEST_LENGTH)),
+  questions: completeRecord(
+    PROMPTS,
+    v.strictObject({ ...question.entries, person: v.optional(question) })
+  ),
+  sentenceQuestions: completeRecord(SENTENCE_PROMPTS, question),
   /** The people whose recordings replace made clips. */
-  speakers: z.array(z.strictObject({ author: z.string(), license: z.string() })),
+  speakers: v.array(v.strictObject({ author: v.string(), license: v.string() })),
   /** Where each clip lies: its audio pack's name, then its offset and length in bytes. */
-  clips: z.record(clipKey, z.tuple([z.string(), z.int().min(0), z.int().min(1)])),
+  clips: v.record(
+    clipKey,
+    v.strictTuple([v.string(), v.pipe(integer, v.minValue(0)), positiveInteger])
+  ),
 });
 
-export type ContentPack = z.infer<typeof contentPackSchema>;
-export type PackWord = z.infer<typeof packWord>;
-export type Question = z.infer<typeof question>;
+export type ContentPack = v.InferOutput<typeof contentPackSchema>;
+export type PackWord = v.InferOutput<typeof packWord>;
+export type Question = v.InferOutput<typeof question>;

@@ -1,7 +1,8 @@
 import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { clamp, union } from "es-toolkit";
-import { z } from "zod";
+import * as v from "valibot";
 
+import { integer } from "./schemas";
 import { cueSequenceSchema, setupSchema } from "./setup";
 import { typedText } from "./text";
 import {
@@ -19,45 +20,49 @@ import type { Word } from "./word";
 export const NOTE_LIMIT = 200;
 export const noteSchema = typedText(NOTE_LIMIT);
 
-const trialSchema = z.object({
-  wordId: z.string(),
+const trialSchema = v.object({
+  wordId: v.string(),
   /** The word as it read that day, whatever becomes of it later. */
-  text: z.string(),
-  index: z.int(),
+  text: v.string(),
+  index: integer,
   /** In the order first tapped. A flashcard logs its printed word as 5 and its spoken word as 6. */
   cuesUsed: cueSequenceSchema,
-  highestCue: z.literal([0, ...CUE_LEVELS]),
-  outcome: z.enum(["correct", "incorrect", "noResponse", "unscored"]),
-  answerShown: z.boolean(),
-  promptsAsked: z.array(z.enum(PROMPTS)),
-  promptsRevealed: z.array(z.enum(PROMPTS)),
-  sentencePrompts: z.array(z.enum(SENTENCE_PROMPTS)),
-  note: z.string(),
+  highestCue: v.picklist([0, ...CUE_LEVELS]),
+  outcome: v.picklist(["correct", "incorrect", "noResponse", "unscored"]),
+  answerShown: v.boolean(),
+  promptsAsked: v.array(v.picklist(PROMPTS)),
+  promptsRevealed: v.array(v.picklist(PROMPTS)),
+  sentencePrompts: v.array(v.picklist(SENTENCE_PROMPTS)),
+  note: v.string(),
   /** When it was last worked on. */
-  at: z.string(),
+  at: v.string(),
 });
-export type Trial = z.infer<typeof trialSchema>;
+export type Trial = v.InferOutput<typeof trialSchema>;
 export type Outcome = Trial["outcome"];
 
-export const sessionSchema = z.object({
-  id: z.string(),
-  clientId: z.string().nullable(),
-  part: z.enum(PARTS),
-  language: z.enum(LANGUAGES),
-  status: z.enum(["active", "complete", "abandoned"]),
-  startedAt: z.string(),
-  lastActiveAt: z.string(),
-  endedAt: z.string().nullable(),
-  activeMilliseconds: z.number(),
-  settings: setupSchema.extend({ cueSequence: cueSequenceSchema, autoCueSeconds: z.int() }),
+export const sessionSchema = v.object({
+  id: v.string(),
+  clientId: v.nullable(v.string()),
+  part: v.picklist(PARTS),
+  language: v.picklist(LANGUAGES),
+  status: v.picklist(["active", "complete", "abandoned"]),
+  startedAt: v.string(),
+  lastActiveAt: v.string(),
+  endedAt: v.nullable(v.string()),
+  activeMilliseconds: v.number(),
+  settings: v.object({
+    ...setupSchema.entries,
+    cueSequence: cueSequenceSchema,
+    autoCueSeconds: integer,
+  }),
   /** While it is active, one for every item drawn. Once it has ended, only those that count. */
-  trials: z.array(trialSchema),
-  position: z.int(),
+  trials: v.array(trialSchema),
+  position: integer,
   /** The furthest item seen. */
-  reached: z.int(),
-  verbsOnly: z.boolean(),
+  reached: integer,
+  verbsOnly: v.boolean(),
 });
-export type Session = z.infer<typeof sessionSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
 
 export type Item = Pick<Word, "id" | "text">;
 

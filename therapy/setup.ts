@@ -1,5 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 
+import { integer } from "./schemas";
 import { CATEGORIES, CUE_LEVELS, WORD_TYPES } from "./vocabulary";
 
 export const SETUP_PARTS = ["practice", "describe", "flashcards"] as const;
@@ -14,25 +15,25 @@ export const OPEN_SYLLABLES = 5;
 export const ITEM_COUNTS = [5, 10, 15, 20, 25, 30, 35, 40, 45, 50];
 export const CUE_WAITS = [0, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15];
 
-export const cueSequenceSchema = z.array(z.literal(CUE_LEVELS));
+export const cueSequenceSchema = v.array(v.picklist(CUE_LEVELS));
 
-export const setupSchema = z.object({
+export const setupSchema = v.object({
   /** Setup never offers "missed": a summary starts such a session. */
-  source: z.enum([...WORD_SOURCES, "missed"]),
+  source: v.picklist([...WORD_SOURCES, "missed"]),
   /** Empty means every category. */
-  categories: z.array(z.enum(CATEGORIES)),
-  types: z.array(z.enum(WORD_TYPES)),
-  syllableMin: z.int(),
-  syllableMax: z.int(),
-  count: z.int(),
-  order: z.enum(ORDERS),
-  scoring: z.boolean(),
+  categories: v.array(v.picklist(CATEGORIES)),
+  types: v.array(v.picklist(WORD_TYPES)),
+  syllableMin: integer,
+  syllableMax: integer,
+  count: integer,
+  order: v.picklist(ORDERS),
+  scoring: v.boolean(),
   /** Null follows the sequence in Settings. */
-  cueSequence: cueSequenceSchema.nullable(),
-  hidePicture: z.boolean(),
-  prompts: z.enum(PROMPT_GROUPS),
+  cueSequence: v.nullable(cueSequenceSchema),
+  hidePicture: v.boolean(),
+  prompts: v.picklist(PROMPT_GROUPS),
 });
-export type Setup = z.infer<typeof setupSchema>;
+export type Setup = v.InferOutput<typeof setupSchema>;
 
 const PRACTICE: Setup = {
   source: "all",

@@ -1,6 +1,6 @@
 import { deburr } from "es-toolkit";
 import { countGraphemes } from "unicode-segmenter/grapheme";
-import { z } from "zod";
+import * as v from "valibot";
 
 export const tidy = (text: string): string => text.normalize("NFC").replace(/\s+/g, " ").trim();
 
@@ -12,7 +12,8 @@ export const fold = (text: string): string => deburr(spelling(text).normalize("N
 
 /** Typed text, tidied, of at most `limit` characters as people see them. */
 export const typedText = (limit: number) =>
-  z
-    .string()
-    .overwrite(tidy)
-    .refine((text) => countGraphemes(text) <= limit, "tooLong");
+  v.pipe(
+    v.string(),
+    v.transform(tidy),
+    v.check((text) => countGraphemes(text) <= limit, "tooLong")
+  );

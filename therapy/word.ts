@@ -1,6 +1,7 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { PackWord } from "./contentPack";
+import { integer } from "./schemas";
 import {
   CATEGORIES,
   type Category,
@@ -52,39 +53,40 @@ export interface Word {
   prompts: Prompt[];
 }
 
-const cueTextsSchema = z.partialRecord(z.enum(Object.values(CUE_KINDS)), z.string());
-const answersSchema = z.partialRecord(z.enum(PROMPTS), z.string());
+const cueTextsSchema = v.record(v.picklist(Object.values(CUE_KINDS)), v.string());
+const answersSchema = v.record(v.picklist(PROMPTS), v.string());
 
-const wordingSchema = z.object({
-  text: z.string(),
-  syllables: z.int(),
+const wordingSchema = v.object({
+  text: v.string(),
+  syllables: integer,
   cues: cueTextsSchema,
   answers: answersSchema,
 });
-const placingSchema = z.object({
-  photo: z.string(),
-  category: z.enum(CATEGORIES),
-  parts: z.array(z.enum(PARTS)),
+const placingSchema = v.object({
+  photo: v.string(),
+  category: v.picklist(CATEGORIES),
+  parts: v.array(v.picklist(PARTS)),
 });
 
-export const customWordSchema = z.object({
-  ...wordingSchema.shape,
-  ...placingSchema.shape,
-  id: z.string(),
-  language: z.enum(LANGUAGES),
-  type: z.enum(WORD_TYPES),
-  ownerId: z.string().nullable(),
-  createdAt: z.string(),
+export const customWordSchema = v.object({
+  ...wordingSchema.entries,
+  ...placingSchema.entries,
+  id: v.string(),
+  language: v.picklist(LANGUAGES),
+  type: v.picklist(WORD_TYPES),
+  ownerId: v.nullable(v.string()),
+  createdAt: v.string(),
 });
-export type CustomWord = z.infer<typeof customWordSchema>;
+export type CustomWord = v.InferOutput<typeof customWordSchema>;
 
 /** Only what differs from the built-in word. An empty text removes that cue or prompt. */
-export const customizationSchema = placingSchema.partial().extend({
-  wording: z.partialRecord(z.enum(LANGUAGES), wordingSchema.partial()),
+export const customizationSchema = v.object({
+  ...v.partial(placingSchema).entries,
+  wording: v.record(v.picklist(LANGUAGES), v.partial(wordingSchema)),
 });
-export type Customization = z.infer<typeof customizationSchema>;
+export type Customization = v.InferOutput<typeof customizationSchema>;
 
-type Wording = Partial<z.infer<typeof wordingSchema>>;
+type Wording = Partial<v.InferOutput<typeof wordingSchema>>;
 
 /** Levels 5 and 6 are the word itself, unless the user wrote something else for them. */
 export const isWordItself = (level: CueLevel): boolean => level >= 5;

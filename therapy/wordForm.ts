@@ -1,7 +1,8 @@
-import { isEqual, mapValues, memoize, omit, pick, pickBy } from "es-toolkit";
-import { z } from "zod";
+import { intersection, isEqual, mapValues, memoize, omit, pick, pickBy } from "es-toolkit";
+import * as v from "valibot";
 
 import type { ClientId } from "./client";
+import { completeRecord, positiveInteger } from "./schemas";
 import { estimateSyllables } from "./syllables";
 import { spelling, typedText } from "./text";
 import {
@@ -27,29 +28,31 @@ export const USUAL_CATEGORIES = { noun: "home", verb: "actions", adjective: "qua
 
 const choices = {
   /** Empty until the user picks one. A built-in word then keeps its own picture. */
-  photo: z.string(),
+  photo: v.string(),
   /** Format 1 had English alone, and did not say so. */
-  language: z.enum(LANGUAGES).default("en"),
-  type: z.enum(WORD_TYPES),
-  category: z.enum(CATEGORIES),
-  syllables: z.int().min(1).max(MOST_SYLLABLES),
-  parts: z.array(z.enum(PARTS)),
-  ownerId: z.string().nullable(),
+  language: v.optional(v.picklist(LANGUAGES), "en"),
+  type: v.picklist(WORD_TYPES),
+  category: v.picklist(CATEGORIES),
+  syllables: v.pipe(positiveInteger, v.maxValue(MOST_SYLLABLES)),
+  parts: v.array(v.picklist(PARTS)),
+  ownerId: v.nullable(v.string()),
 };
 
-const texts = (word: z.ZodString, cue: z.ZodString, answer: z.ZodString) => ({
+type TextSchema = v.GenericSchema<string>;
+
+const texts = (word: TextSchema, cue: TextSchema, answer: TextSchema) => ({
   text: word,
-  cues: z.record(z.enum(Object.values(CUE_KINDS)), cue),
+  cues: completeRecord(Object.values(CUE_KINDS), cue),
   /** A prompt is picked when it has a text, even an empty one. */
-  answers: z.partialRecord(z.enum(PROMPTS), answer),
+  answers: v.record(v.picklist(PROMPTS), answer),
 });
 
 /** The form as it stands, finished or not. */
-export const wordDraftSchema = z.object({
+export const wordDraftSchema = v.object({
   ...choices,
-  ...texts(z.string(), z.string(), z.string()),
+  ...texts(v.string(), v.string(), v.string()),
 });
-export type WordForm = z.infer<typeof wordDraftSchema>;
+export type WordForm = v.InferOutput<typeof wordDraftSchema>;
 
 /** The parts that a word of this type, with these prompts, can appear in. */
 export function possibleParts({ type, answers }: Pick<WordForm, "type" | "answers">): Part[] {
@@ -61,22 +64,25 @@ export function possibleParts({ type, answers }: Pick<WordForm, "type" | "answer
     : ["practice", "flashcards"];
 }
 
+const chosenParts = (form: WordForm): Part[] => intersection(possibleParts(form), form.parts);
+
 export const wordFormSchema = memoize((needsPhoto: boolean) =>
-  z
-    .object({
+  v.pipe(
+    v.object({
       ...choices,
       ...texts(
-        typedText(WORD_LIMIT).min(1, "required"),
+        v.pipe(typedText(WORD_LIMIT), v.nonEmpty("required")),
         typedText(CUE_LIMIT),
-        typedText(ANSWER_LIMIT).min(1, "answerRequired")
+        v.pipe(typedText(ANSWER_LIMIT), v.nonEmpty("answerRequired"))
       ),
-      photo: z.string().min(needsPhoto ? 1 : 0, "photoRequired"),
-    })
-    .overwrite((form) => ({
-      ...form,
-      parts: possibleParts(form).filter((part) => form.parts.includes(part)),
-    }))
-    .refine(({ parts }) => parts.length > 0, { path: ["parts"], error: "partRequired" })
+      photo: v.pipe(v.string(), v.minLength(needsPhoto ? 1 : 0, "photoRequired")),
+    }),
+    v.forward(
+      v.check((form) => chosenParts(form).length > 0, "partRequired"),
+      ["parts"]
+    ),
+    v.transform((form) => ({ ...form, parts: chosenParts(form) }))
+  )
 );
 
 function cueTexts(word?: Word): WordForm["cues"] {

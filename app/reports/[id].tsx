@@ -1,17 +1,17 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { ClientChooser } from "../../components/clients";
 import { DeleteDialog } from "../../components/dialog";
 import { LinkRow } from "../../components/form";
 import { Group } from "../../components/layout";
 import { ReportScreen, WithReport } from "../../components/report";
+import { useTexts } from "../../contexts/texts";
 import { goBack } from "../../hooks/navigation";
 import { useAppDispatch } from "../../hooks/useStore";
 import { deleteReport, moveReport } from "../../store/reportActions";
 
 export default function SavedReport() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const [dialog, setDialog] = useState<"move" | "delete">();
   const close = (): void => setDialog(undefined);

@@ -1,18 +1,18 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { ClientRow } from "../../components/clients";
 import { Problem } from "../../components/form";
 import { Group } from "../../components/layout";
 import { ReportRow, WithHistory } from "../../components/report";
 import { EmptyState, ListScreen } from "../../components/screen";
+import { useTexts } from "../../contexts/texts";
 import { progressHref } from "../../hooks/navigation";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId } from "../../store/selectors";
 
 export default function Reports() {
-  const { t } = useTranslation();
+  const t = useTexts();
   // Looking at someone's reports does not make them the active client.
   const [clientId, setClientId] = useState(useAppSelector(selectActiveClientId));
   const progress = {

@@ -1,7 +1,6 @@
-import { useTranslation } from "react-i18next";
-
 import { ReportScreen, WithReport } from "../../components/report";
 import { EmptyState, Screen } from "../../components/screen";
+import { useTexts } from "../../contexts/texts";
 import { goHome } from "../../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { retryWrites } from "../../store/reportActions";
@@ -12,7 +11,7 @@ export default function SummaryRoute() {
 }
 
 function Summary({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const isFiled = useAppSelector((state) => !(session.id in state.sessions));
 

@@ -1,13 +1,12 @@
 import { noop } from "es-toolkit";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { DeleteDialog } from "../../components/dialog";
 import { Picker } from "../../components/form";
-
 import { EmptyState, ListScreen } from "../../components/screen";
 import { SwitchAll, useWordSearch, WordPreview, WordRow } from "../../components/words";
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { findMissingPhotos } from "../../store/wordActions";
 import { NEW_WORD, wordsDeleted } from "../../store/words";
@@ -23,9 +22,8 @@ const SHOWS = [
 ] as const;
 
 export default function WordManager() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
-  const { found, renderSearch } = useWordSearch(CATEGORIES);
   const [show, setShow] = useState<(typeof SHOWS)[number]["value"]>("all");
   const [previewed, setPreviewed] = useState<Word>();
   const [doomed, setDoomed] = useState<Word>();
@@ -35,7 +33,8 @@ export default function WordManager() {
   // If the folder cannot be listed, a row is still flagged when its own picture fails.
   useEffect(() => void dispatch(findMissingPhotos()).catch(noop), [dispatch]);
 
-  const words = found.filter(
+  const { words, renderSearch } = useWordSearch(
+    CATEGORIES,
     (word) =>
       show === "all" ||
       word.source === show ||

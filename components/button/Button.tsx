@@ -2,7 +2,7 @@ import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET, type Tone } from "../../constants/theme";
-import { Tap, type TapProps } from "../tap";
+import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
 
 const LOOKS = {
@@ -33,7 +33,9 @@ interface Props extends TapProps {
   hero?: boolean;
 }
 
-export function Button({
+export const Button = steady(PlainButton);
+
+function PlainButton({
   icon,
   shown,
   look = "plain",

@@ -1,1 +1,1 @@
-export * from "./Button";
+export { Button, type ButtonLook } from "./Button";

@@ -1,8 +1,8 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import Svg, { Circle, Line, Polyline, Text as SvgText } from "react-native-svg";
 import styled, { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { pointPhrase } from "../../therapy/documents/progressDocument";
 import type { TimelinePoint } from "../../therapy/progress";
 import { Column, Measured, Row } from "../layout";
@@ -51,7 +51,7 @@ function Series({
 }
 
 export function AccuracyChart({ timeline }: { timeline: TimelinePoint[] }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { colors } = useTheme();
   const [first, last] = [timeline[0], timeline[timeline.length - 1]];
   const [start, end] = [Date.parse(first.from), Date.parse(last.from)];

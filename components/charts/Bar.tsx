@@ -1,23 +1,23 @@
-import Animated, { useReducedMotion } from "react-native-reanimated";
 import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
+import { MovingView, useStillness } from "../../hooks/motion";
 import { Fill, Row } from "../layout";
 import { Icon, Text } from "../text";
 
 export function Bar({ share, thickness = 10 }: { share: number; thickness?: number }) {
   const { colors } = useTheme();
-  const isStill = useReducedMotion();
+  const isStill = useStillness();
   return (
     <Track aria-hidden>
-      <Animated.View
+      <MovingView
         style={{
           width: `${share * 100}%`,
           height: thickness,
           borderRadius: thickness,
           backgroundColor: colors.accent,
           transitionProperty: "width",
-          transitionDuration: isStill ? 0 : 200,
+          transitionDuration: isStill ? "0ms" : "200ms",
         }}
       />
     </Track>

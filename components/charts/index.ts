@@ -1,3 +1,3 @@
-export * from "./AccuracyChart";
-export * from "./Bar";
-export * from "./Ring";
+export { AccuracyChart } from "./AccuracyChart";
+export { Bar, LabelledBar } from "./Bar";
+export { Ring } from "./Ring";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { RADIUS } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { clientAdded } from "../../store/clients";
 import { selectClients } from "../../store/selectors";
@@ -29,7 +29,7 @@ interface Props {
 
 /** The caseload, with "No client" first. A client who is added is chosen at once. */
 export function ClientList({ chosen, onChoose, renderButtons, ...screen }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const clients = useAppSelector(selectClients);
   const [query, setQuery] = useState("");
@@ -104,7 +104,7 @@ export function NameDialog(props: {
   onSave: (name: string) => void;
   onClose: () => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   return <TextDialog label={t("clients.name")} schema={nameSchema} limit={NAME_LIMIT} {...props} />;
 }
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useClientName } from "../../hooks/useClient";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { activateClient } from "../../store/clientActions";
@@ -19,7 +19,7 @@ export function ClientRow({
   clientId: ClientId;
   onChange: (clientId: ClientId) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const name = useClientName(clientId);
   const [isChoosing, setChoosing] = useState(false);
   return (
@@ -43,7 +43,7 @@ export function ClientRow({
 }
 
 export function ActiveClient() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const clientId = useAppSelector(selectActiveClientId);
   return (

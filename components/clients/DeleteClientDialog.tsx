@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { deleteClient } from "../../store/clientActions";
 import { selectOwnWordIds } from "../../store/selectors";
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function DeleteClientDialog({ id, name, onClose }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const count = useAppSelector((state) => selectOwnWordIds(state, id).length);
   const [keepWords, setKeepWords] = useState(false);

@@ -1,3 +1,3 @@
-export * from "./ClientList";
-export * from "./ClientRow";
-export * from "./DeleteClientDialog";
+export { ClientChooser, ClientList, type Listed, NameDialog } from "./ClientList";
+export { ActiveClient, ClientRow } from "./ClientRow";
+export { DeleteClientDialog } from "./DeleteClientDialog";

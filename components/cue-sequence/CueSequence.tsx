@@ -1,8 +1,8 @@
 import { difference, findKey, isEqual } from "es-toolkit";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
+import { useTexts } from "../../contexts/texts";
 import { CUE_PRESETS, type CuePreset, moveCue, toggleCue } from "../../therapy/cues";
 import { sequencePhrase } from "../../therapy/documents/phrases";
 import { CUE_LEVELS, type CueLevel } from "../../therapy/vocabulary";
@@ -30,7 +30,7 @@ interface Props {
 
 /** One-tap sequences, and reordering and trimming by taps. */
 export function CueSequence({ sequence, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const presets = (entries: typeof TARGETS) => (
     <Choices
       columns={2}

@@ -1,1 +1,1 @@
-export * from "./CueSequence";
+export { CueSequence } from "./CueSequence";

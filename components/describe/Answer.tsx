@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { TARGET } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import type { Voice } from "../../hooks/useVoice";
 import type { Prompt, Word } from "../../therapy/word";
 import { Button } from "../button";
@@ -15,7 +15,7 @@ const answerText = (t: TFunction, { answer, near }: Prompt): string =>
   near ? t("describe.nearRhyme", { answer }) : answer;
 
 export function AnswerRow({ prompt, voice }: Pick<Props, "prompt" | "voice">) {
-  const { t } = useTranslation();
+  const t = useTexts();
   return (
     <SpokenRow
       icon={PROMPT_ICONS[prompt.id]}
@@ -38,7 +38,7 @@ interface Props {
 
 /** The question comes first, since people gain from the features that they find themselves. */
 export function Answer({ word, prompt, question, isRevealed, voice, onReveal }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   return (
     <Exchange>
       <Caption text={question} />

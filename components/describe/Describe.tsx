@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useItemState } from "../../hooks/useItemState";
 import { useCurrentItem } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
@@ -17,7 +17,7 @@ import { Outline } from "./Outline";
 import { PromptRing } from "./PromptRing";
 
 export function Describe({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { position, settings } = session;
   const { trial, word, upcoming, step } = useCurrentItem(session);
   const questions = useAppSelector((state) => state.pack.questions);

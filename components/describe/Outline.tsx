@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useTexts } from "../../contexts/texts";
 import { useVoice } from "../../hooks/useVoice";
 import type { Question } from "../../therapy/contentPack";
 import type { PromptId } from "../../therapy/vocabulary";
@@ -19,7 +18,7 @@ interface Props {
 
 /** The answers found so far, as an outline for a whole description. The rest stay questions. */
 export function Outline({ word, prompts, revealed, questionOf, onClose }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const voice = useVoice();
   const found = prompts.filter(({ id }) => revealed.includes(id));
   const open = prompts.filter(({ id }) => !revealed.includes(id));

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useItemState } from "../../hooks/useItemState";
 import { isSoundPrompt } from "../../therapy/pool";
 import type { PromptId } from "../../therapy/vocabulary";
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function PromptRing({ position, words, prompts, stateOf, onTap }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { gap } = useTheme().layout;
   const [page = 0, turnTo] = useItemState<number>(position);
   const pages = promptPages(prompts);

@@ -1,2 +1,2 @@
 export { AnswerRow } from "./Answer";
-export * from "./Describe";
+export { Describe } from "./Describe";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { Dialog } from "./Dialog";
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function DeleteDialog({ onDelete, ...dialog }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const onTap = (): void => {
     dialog.onClose();
     onDelete();

@@ -1,12 +1,12 @@
 import { inRange } from "es-toolkit";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, Modal, Platform, ScrollView } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import styled from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectIsLeftHanded } from "../../store/selectors";
 import { type Place, tapGate } from "../../therapy/tapGate";
@@ -63,7 +63,7 @@ interface Props extends SheetProps {
 }
 
 export function Dialog({ title, body, confirm, cancelLabel, onClose, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const [finger] = useState(tapGate.lastPlace);
   const [card, setCard] = useState<LayoutRectangle>();
   const prefersLeft = useAppSelector(selectIsLeftHanded);

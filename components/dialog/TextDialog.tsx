@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import type { z } from "zod";
+import * as v from "valibot";
 
+import { useTexts } from "../../contexts/texts";
 import { Field, problemText } from "../form";
 import { Dialog } from "./Dialog";
 
@@ -9,7 +9,7 @@ interface Props {
   title: string;
   label: string;
   initial?: string;
-  schema: z.ZodString;
+  schema: v.GenericSchema<string>;
   limit: number;
   onSave: (text: string) => void;
   onClose: () => void;
@@ -17,15 +17,15 @@ interface Props {
 
 /** Asks for one line of text. */
 export function TextDialog({ title, label, initial = "", schema, limit, onSave, onClose }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const [text, setText] = useState(initial);
   const [wasTried, setTried] = useState(false);
-  const { data, error } = schema.safeParse(text);
+  const { success, output, issues } = v.safeParse(schema, text);
 
   function save(): void {
     setTried(true);
-    if (!error) {
-      onSave(data);
+    if (success) {
+      onSave(output);
       onClose();
     }
   }
@@ -42,7 +42,7 @@ export function TextDialog({ title, label, initial = "", schema, limit, onSave, 
         value={text}
         onChangeText={setText}
         onSubmitEditing={save}
-        error={wasTried ? problemText(t, error?.issues[0], limit) : undefined}
+        error={wasTried ? problemText(t, issues?.[0], limit) : undefined}
       />
     </Dialog>
   );

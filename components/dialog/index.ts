@@ -1,3 +1,3 @@
-export * from "./DeleteDialog";
-export * from "./Dialog";
-export * from "./TextDialog";
+export { DeleteDialog } from "./DeleteDialog";
+export { Dialog, Sheet } from "./Dialog";
+export { TextDialog } from "./TextDialog";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useItemState } from "../../hooks/useItemState";
 import { useCurrentItem } from "../../hooks/useSession";
 import { useAppSelector } from "../../hooks/useStore";
@@ -26,7 +26,7 @@ import { VerbsShortcut } from "./VerbsShortcut";
 const FIVE_ACROSS = 384;
 
 export function Flashcards({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { gap, width, textScale, isWide } = useTheme().layout;
   const { position } = session;
   const { trial, word, upcoming, step } = useCurrentItem(session);

@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectOtherDeck } from "../../store/selectors";
 import { switchDeck } from "../../store/sessionActions";
@@ -8,7 +7,7 @@ import { Button } from "../button";
 
 /** Swaps the cards still to come for verbs, and back. */
 export function VerbsShortcut({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const hasCards = useAppSelector((state) => selectOtherDeck(state, session).length > 0);
   const { verbsOnly } = session;

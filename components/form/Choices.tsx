@@ -3,7 +3,7 @@ import styled from "styled-components/native";
 import type { IconName } from "../../constants/glyphs";
 import { TARGET, type Theme } from "../../constants/theme";
 import { Grid } from "../layout";
-import { Tap, type TapProps } from "../tap";
+import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
 
 export interface Option<Value> {
@@ -14,7 +14,9 @@ export interface Option<Value> {
 
 export const choiceHeight = ({ isTight }: Theme["layout"]): number => (isTight ? TARGET : 74);
 
-export function Choice({ icon, ...tap }: TapProps & { icon?: IconName }) {
+export const Choice = steady(PlainChoice);
+
+function PlainChoice({ icon, ...tap }: TapProps & { icon?: IconName }) {
   const tone = tap.checked ? "accent" : "text";
   return (
     <Chip role="radio" {...tap}>
@@ -24,7 +26,7 @@ export function Choice({ icon, ...tap }: TapProps & { icon?: IconName }) {
       </Text>
       {tap.checked && (
         <Tick>
-          <Icon name="checked" tone="accent" size={18} />
+          <Icon name="checked" tone="accent" size={20} />
         </Tick>
       )}
     </Chip>
@@ -39,14 +41,9 @@ interface Props<Value> {
   columns?: number;
 }
 
-export function Choices<Value extends string>({
-  options,
-  chosen,
-  onTap,
-  columns = options.length,
-}: Props<Value>) {
+export function Choices<Value extends string>({ options, chosen, onTap, columns }: Props<Value>) {
   return (
-    <Grid columns={columns} gap={6}>
+    <Grid columns={columns ?? options.length} gap={6}>
       {options.map(({ value, ...option }) => (
         <Choice
           key={value}
@@ -74,6 +71,8 @@ const Chip = styled(Tap)`
 
 const Tick = styled.View`
   position: absolute;
-  top: 3px;
-  right: 3px;
+  top: -5px;
+  right: -5px;
+  border-radius: 10px;
+  background-color: ${({ theme }) => theme.colors.card};
 `;

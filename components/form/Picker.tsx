@@ -1,5 +1,5 @@
 import { noop } from "es-toolkit";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import styled, { useTheme } from "styled-components/native";
 
@@ -21,6 +21,7 @@ interface Props<Value> {
 export function Picker<Value extends string | number>(props: Props<Value>) {
   const { isNarrow } = useTheme().layout;
   const [isOpen, setOpen] = useState(false);
+  const wasOpen = useDeferredValue(isOpen);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
   // VoiceOver reads the open dropdown as one element, so the trigger offers each option too.
   const actions = Object.fromEntries(
@@ -40,9 +41,9 @@ export function Picker<Value extends string | number>(props: Props<Value>) {
           </Text>
           <Text variant={isNarrow ? "label" : "largeLabel"}>{shown}</Text>
         </Fill>
-        <Icon name="unfold" tone="soft" />
+        <Icon name={isOpen ? "fold" : "unfold"} tone="soft" />
       </Trigger>
-      {isOpen && <OpenDropdown {...props} onClose={() => setOpen(false)} />}
+      {isOpen && wasOpen && <OpenDropdown {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -118,7 +119,7 @@ const Trigger = styled(Tap)`
   padding: 4px 4px 4px 12px;
   border: 1px solid ${({ theme }) => theme.colors.outline};
   border-radius: 12px;
-  background-color: ${({ theme }) => theme.colors.card};
+  background-color: ${({ theme, expanded }) => (expanded ? theme.colors.wash : theme.colors.card)};
 `;
 
 // It opens only if its own trigger, which is too small and outside the gate, can be measured.

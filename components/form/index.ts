@@ -1,5 +1,11 @@
-export * from "./Choices";
-export * from "./Field";
-export * from "./options";
-export * from "./Picker";
-export * from "./rows";
+export { Choice, Choices } from "./Choices";
+export { Field, Notice, Problem, SearchField } from "./Field";
+export {
+  categoryFilterOptions,
+  categoryOptions,
+  languageOptions,
+  problemText,
+  wordTypeOptions,
+} from "./options";
+export { Picker } from "./Picker";
+export { CheckRow, Fold, LinkRow, PlainRow, RowLabel, Stepper, TapRow } from "./rows";

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { z } from "zod";
+import type { GenericIssue } from "valibot";
 
 import type { en } from "../../locales/en";
 import { type Category, type Language, WORD_TYPES, type WordType } from "../../therapy/vocabulary";
@@ -33,7 +33,7 @@ export const languageOptions = (t: TFunction, languages: readonly Language[]): O
 /** The form schemas give keys of `problems` as their messages. */
 export function problemText(
   t: TFunction,
-  issue: z.core.$ZodIssue | undefined,
+  issue: GenericIssue | undefined,
   limit = 0
 ): string | undefined {
   return issue && t(`problems.${issue.message as keyof typeof en.problems}`, { limit });

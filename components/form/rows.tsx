@@ -1,13 +1,13 @@
 import { Checkbox } from "expo-checkbox";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import styled, { css, useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET, type Tone } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import { Button } from "../button";
 import { Fill, Inset, Row } from "../layout";
-import { Tap, type TapProps } from "../tap";
+import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
 
 interface RowText {
@@ -49,7 +49,9 @@ const INERT = { inert: true };
 const FLUSH = { paddingLeft: 0, paddingRight: 4, paddingTop: 0, paddingBottom: 0, columnGap: 4 };
 
 /** The whole row is the target, since the box itself is far under 64 points. */
-export function CheckRow({
+export const CheckRow = steady(PlainCheckRow);
+
+function PlainCheckRow({
   icon,
   detail,
   tone,
@@ -101,7 +103,7 @@ interface StepperProps extends RowText {
 }
 
 export function Stepper({ steps, value, shown, onChange, ...text }: StepperProps) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const step = (by: -1 | 1, name: string) => {
     const next: number | undefined = steps[steps.indexOf(value) + by];
     return (

@@ -1,16 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { HUES } from "../../constants/colors";
+import { useTexts } from "../../contexts/texts";
 import type { Part } from "../../therapy/vocabulary";
 import { Column, Measured } from "../layout";
 import { Tap } from "../tap";
 import { Icon, Text } from "../text";
 
 export function PartTile({ part }: { part: Part }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isTablet, isTight } = useTheme().layout;
   return (
     <Key label={t(`parts.${part}`)} onTap={() => router.push(`/setup/${part}`)}>

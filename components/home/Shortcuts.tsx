@@ -1,12 +1,13 @@
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import {
   selectActiveSession,
   selectListSetup,
+  selectListSize,
   selectPool,
   selectUnfinishedWord,
 } from "../../store/selectors";
@@ -17,12 +18,14 @@ import { Row } from "../layout";
 
 /** The one-tap ways in: the client's own practice, and anything that was left unfinished. */
 export function Shortcuts({ clientId }: { clientId: ClientId }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isRoomy } = useTheme().layout;
   const dispatch = useAppDispatch();
   const setup = useAppSelector((state) => selectListSetup(state, clientId));
   const hasList = useAppSelector(
-    (state) => selectPool(state, clientId, "practice", setup).length > 0
+    (state) =>
+      selectListSize(state, clientId) > 0 &&
+      selectPool(state, clientId, "practice", setup).length > 0
   );
   const paused = useAppSelector((state) => selectActiveSession(state)?.part);
   const draftId = useAppSelector((state) => selectUnfinishedWord(state, clientId));

@@ -1,2 +1,2 @@
-export * from "./PartTile";
-export * from "./Shortcuts";
+export { PartTile } from "./PartTile";
+export { Shortcuts } from "./Shortcuts";

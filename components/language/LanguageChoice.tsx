@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { switchLanguage } from "../../store/languageActions";
 import type { ContentPack } from "../../therapy/contentPack";
@@ -12,7 +12,7 @@ import { Card, Grid, Row } from "../layout";
 
 /** Each language goes by its own name, so a wrong choice can be undone without reading the new one. */
 export function LanguageChoice({ onSwitched }: { onSwitched: (pack: ContentPack) => void }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isNarrow } = useTheme().layout;
   const { isFocused } = useNavigation();
   const dispatch = useAppDispatch();

@@ -1,1 +1,1 @@
-export * from "./LanguageChoice";
+export { LanguageChoice } from "./LanguageChoice";

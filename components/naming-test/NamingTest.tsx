@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useLeaveGuard, useUnloadGuard } from "../../hooks/navigation";
 import { useItemState } from "../../hooks/useItemState";
 import { useCurrentItem } from "../../hooks/useSession";
@@ -27,15 +27,15 @@ const MARKS = [
 ] as const;
 
 export function NamingTest({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { gap } = useTheme().layout;
   const dispatch = useAppDispatch();
   const { position, trials } = session;
-  const { trial, word, upcoming, step } = useCurrentItem(session);
+  const { hasBegun, trial, word, upcoming, step } = useCurrentItem(session);
   const [isPeeking, setPeeking] = useItemState<boolean>(position);
   const [dialog, setDialog] = useState<"leave" | "note">();
-  const leaving = useLeaveGuard(true);
-  useUnloadGuard();
+  const leaving = useLeaveGuard(hasBegun);
+  useUnloadGuard(hasBegun);
   // After the last mark the test waits, so that this mark too can be undone.
   const isDone = isFullyMarked(session);
   const end = (): void => dispatch(endActiveSession("complete"));

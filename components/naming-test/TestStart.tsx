@@ -1,8 +1,4 @@
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
-
-import { useAppDispatch } from "../../hooks/useStore";
-import { beginTest } from "../../store/sessionActions";
+import { useTexts } from "../../contexts/texts";
 import { ActiveClient } from "../clients";
 import { Notice, PlainRow, RowLabel } from "../form";
 import { Card, Group, Halves } from "../layout";
@@ -15,19 +11,12 @@ const STEPS = [
   { key: "note", icon: "note" },
 ] as const;
 
-export function TestStart() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-
-  function start(): void {
-    dispatch(beginTest());
-    router.replace("/session/test");
-  }
-
+export function TestStart({ onStart }: { onStart: () => void }) {
+  const t = useTexts();
   return (
     <ScrollScreen
       title={t("parts.test")}
-      action={{ icon: "play", label: t("setup.start"), onTap: start }}
+      action={{ icon: "play", label: t("setup.start"), onTap: onStart }}
     >
       <Halves
         first={

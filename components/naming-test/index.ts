@@ -1,2 +1,2 @@
-export * from "./NamingTest";
-export * from "./TestStart";
+export { NamingTest } from "./NamingTest";
+export { TestStart } from "./TestStart";

@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { pictures } from "../../assets/content/pictures";
 import { PICTURE_BACKDROP } from "../../constants/colors";
 import type { IconName } from "../../constants/glyphs";
 import { useDevices } from "../../contexts/devices";
+import { useTexts } from "../../contexts/texts";
 import { photoPath } from "../../device/devices";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { picturesMissed } from "../../store/runtime";
@@ -39,7 +39,7 @@ interface Props {
 
 /** Its label and its placeholder never name the word. */
 export function Picture({ word, size, cover }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const name = pictureOf(word);
   const isMissing = useAppSelector(

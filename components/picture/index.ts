@@ -1,1 +1,1 @@
-export * from "./Picture";
+export { Picture } from "./Picture";

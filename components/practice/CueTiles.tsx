@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import type { Voice } from "../../hooks/useVoice";
 import type { CueLevel } from "../../therapy/vocabulary";
 import { cueOf, type Word } from "../../therapy/word";
@@ -30,7 +30,7 @@ export function CueTiles({
   isLadder,
   onTap,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { gap } = useTheme().layout;
 
   function stateOf(level: CueLevel): TileState {

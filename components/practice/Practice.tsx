@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useTexts } from "../../contexts/texts";
 import { useItemState } from "../../hooks/useItemState";
 import { useCurrentItem } from "../../hooks/useSession";
 import { useTimedCue } from "../../hooks/useTimedCue";
@@ -14,9 +13,9 @@ import { CueTiles } from "./CueTiles";
 import { PracticeCaption, type Shown } from "./PracticeCaption";
 
 export function Practice({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { position, settings } = session;
-  const { trial, word, upcoming, step } = useCurrentItem(session);
+  const { hasBegun, trial, word, upcoming, step } = useCurrentItem(session);
   const voice = useVoice(position);
   const [shown, show] = useItemState<Shown>(position);
   const isCorrect = trial.outcome === "correct";
@@ -46,7 +45,7 @@ export function Practice({ session }: { session: Session }) {
       seconds: settings.autoCueSeconds,
       position,
       level: suggested,
-      isPaused: voice.isBusy || trial.answerShown,
+      isPaused: !hasBegun || voice.isBusy || trial.answerShown,
     },
     giveCue
   );

@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useTexts } from "../../contexts/texts";
 import type { Voice } from "../../hooks/useVoice";
 import type { CueLevel } from "../../therapy/vocabulary";
 import { cueOf, type Word } from "../../therapy/word";
@@ -15,7 +14,7 @@ interface Props {
 }
 
 export function PracticeCaption({ word, shown, suggested, voice }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   if (shown === "answer") {
     return <SpokenCaption kind="word" text={word.text} clip={word.audio} voice={voice} />;
   }

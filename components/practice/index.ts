@@ -1,1 +1,1 @@
-export * from "./Practice";
+export { Practice } from "./Practice";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { bestCuePhrase } from "../../therapy/documents/progressDocument";
 import type { Progress } from "../../therapy/progress";
 import type { Score } from "../../therapy/report";
@@ -12,7 +12,7 @@ import { CUE_ICONS, Text } from "../text";
 const LATEST_TESTS = 6;
 
 export function Overview({ progress }: { progress: Progress }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { accuracy, timeline, cues, tests } = progress;
   const bar = (score: Score) => ({
     figure: t("progress.fraction", { ...score }),

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useWordFinder } from "../../hooks/useSession";
 import { recentPhrase } from "../../therapy/documents/progressDocument";
 import type { Progress } from "../../therapy/progress";
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function WordProgress({ record, about }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const word = useWordFinder(about)({ wordId: record.id, text: record.text });
   const latest = recentPhrase(t, { ...record, recent: record.recent.slice(-1) });
   return (

@@ -1,2 +1,2 @@
-export * from "./Overview";
-export * from "./WordProgress";
+export { Overview } from "./Overview";
+export { WordProgress } from "./WordProgress";

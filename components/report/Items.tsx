@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useWordFinder } from "../../hooks/useSession";
 import { trialPhrases } from "../../therapy/documents/phrases";
 import { itemGroups } from "../../therapy/documents/sessionDocument";
@@ -13,7 +13,7 @@ import { Picture } from "../picture";
 import { CUE_ICONS, Icon } from "../text";
 
 export function Items({ session, history }: { session: Session; history: History }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const wordOf = useWordFinder(session);
   // The score is painted first, and up to fifty rows follow it.
   const groups = useDeferredValue(itemGroups(t, session), []);

@@ -1,7 +1,7 @@
 import { difference } from "es-toolkit";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useWordFinder } from "../../hooks/useSession";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { activateClient } from "../../store/clientActions";
@@ -15,7 +15,7 @@ import { LinkRow, PlainRow, RowLabel } from "../form";
 import { Group } from "../layout";
 
 export function MissedWords({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const { clientId } = session;
   const wordOf = useWordFinder(session);

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { HUES } from "../../constants/colors";
 import { RADIUS } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import { reportHref } from "../../hooks/navigation";
 import { useAppSelector } from "../../hooks/useStore";
 import type { ClientId } from "../../therapy/client";
@@ -13,7 +13,7 @@ import { RowLabel, TapRow } from "../form";
 import { Icon, Text } from "../text";
 
 export function ReportRow({ report, clientId }: { report: Report; clientId: ClientId }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isNarrow } = useTheme().layout;
   const { part, percent, language } = report;
   const isForeign = useAppSelector((state) => state.pack.language !== language);

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useClientName } from "../../hooks/useClient";
 import { cueCounts, sessionDocument } from "../../therapy/documents/sessionDocument";
 import { reportOf, SUPPORT_LEVELS } from "../../therapy/report";
@@ -23,7 +23,7 @@ interface Props extends Pick<ScreenProps, "action" | "status" | "onBack"> {
 
 /** The Session Summary and the Test Report, whether just made or opened from Reports. */
 export function ReportScreen({ session, children, ...screen }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const name = useClientName(session.clientId);
   const title = t(session.part === "test" ? "report.testScreen" : "report.screen");
   const { heading, counts } = cueCounts(t, reportOf(session));

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { resultLines } from "../../therapy/documents/phrases";
 import type { History } from "../../therapy/history";
 import { minutesOf, reportOf } from "../../therapy/report";
@@ -10,7 +10,7 @@ import { Card, Column } from "../layout";
 import { Icon, Text } from "../text";
 
 export function ScoreCard({ session, history }: { session: Session; history: History }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { percent } = reportOf(session);
   const [headline, ...details] = resultLines(t, session, history);
   return (

@@ -1,3 +1,3 @@
-export * from "./loading";
-export * from "./ReportRow";
-export * from "./ReportScreen";
+export { WithHistory, WithReport } from "./loading";
+export { ReportRow } from "./ReportRow";
+export { ReportScreen } from "./ReportScreen";

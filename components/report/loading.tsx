@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { Themed } from "../../contexts/theme";
 import { useHistory, useRouteClient } from "../../hooks/useClient";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
@@ -44,7 +44,7 @@ interface Props {
 
 /** Stands in for a screen while a client's history is being read, or cannot be. */
 export function WithHistory({ title, clientId, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { history, retry } = useHistory(clientId);
   if (history) {
     return children(history);

@@ -3,11 +3,12 @@ import { useIsFocused } from "expo-router";
 import {
   type ReactElement,
   type ReactNode,
+  type RefObject,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
-  type RefObject,
 } from "react";
 import { Platform } from "react-native";
 import styled from "styled-components/native";
@@ -39,9 +40,11 @@ export function ListScreen<Item extends Listed>(props: Props<Item>) {
   );
   // A browser gives a covered screen no size, and the list would add rows for ever to fill it.
   const isLaidOut = useIsFocused() || Platform.OS !== "web";
+  // As when it first opened, the rows follow a frame behind the title.
+  const wasLaidOut = useDeferredValue(isLaidOut);
   return (
     <Screen isDockFirst paging={paging} {...props}>
-      {isLaidOut && <List listRef={listRef} paging={paging} {...props} />}
+      {isLaidOut && wasLaidOut && <List listRef={listRef} paging={paging} {...props} />}
     </Screen>
   );
 }

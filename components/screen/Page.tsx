@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { retryWrites } from "../../store/reportActions";
 import { Button } from "../button";
@@ -33,7 +33,7 @@ export function Page({ isFull = false, children }: Props) {
 }
 
 function UnsavedBanner() {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   return (
     <Banner role="alert">

@@ -1,8 +1,8 @@
 import { type ReactNode, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
+import { useTexts } from "../../contexts/texts";
 import { goBack } from "../../hooks/navigation";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectIsLeftHanded } from "../../store/selectors";
@@ -49,7 +49,7 @@ export function Screen({
   isDockFirst = false,
   children,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isShort, isTight } = useTheme().layout;
   const isLeftHanded = useAppSelector(selectIsLeftHanded);
   const margin = useMargin();

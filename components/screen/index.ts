@@ -1,5 +1,5 @@
-export * from "./EmptyState";
-export * from "./ListScreen";
-export * from "./Page";
-export * from "./Screen";
-export * from "./ScrollScreen";
+export { EmptyState } from "./EmptyState";
+export { ListScreen } from "./ListScreen";
+export { Page, Paper } from "./Page";
+export { Screen, type ScreenProps } from "./Screen";
+export { ScrollScreen } from "./ScrollScreen";

@@ -1,15 +1,15 @@
 import { clamp } from "es-toolkit";
 import { useRef, useState } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { TARGET } from "../../constants/theme";
+import { useStillness } from "../../hooks/motion";
 
 export type Paging = ReturnType<typeof usePaging>;
 
 /** Lets buttons do the scrolling, so that nobody has to drag. */
 export function usePaging(scrollTo: (offset: number, animated: boolean) => void) {
-  const isStill = useReducedMotion();
+  const isStill = useStillness();
   const extent = useRef({ offset: 0, window: 0, content: 0 });
   const [canGoUp, setCanGoUp] = useState(false);
   const [canGoDown, setCanGoDown] = useState(false);

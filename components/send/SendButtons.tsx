@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useDevices } from "../../contexts/devices";
+import { useTexts } from "../../contexts/texts";
 import type { Handover, Mail } from "../../device/devices";
 import { type Document, type Letter, toLetter } from "../../therapy/documents/document";
 import { Button } from "../button";
@@ -15,7 +15,7 @@ const unavailable = (): Handover => "unavailable";
 
 /** Email and Share. With no mail account Email shares, and with no share sheet the text is shown. */
 export function SendButtons({ write }: { write: () => Document }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { mail } = useDevices();
   const [note, setNote] = useState<"opened" | "cancelled" | "failed">();
   const [unsent, setUnsent] = useState<Letter>();
@@ -68,7 +68,7 @@ interface ByHandProps {
 }
 
 function ByHand({ letter, tools, onClose }: ByHandProps) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const [status, setStatus] = useState<string>();
   const copy = () =>
     tools.copy(letter).then(

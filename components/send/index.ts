@@ -1,1 +1,1 @@
-export * from "./SendButtons";
+export { SendButtons } from "./SendButtons";

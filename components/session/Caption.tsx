@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import styled, { css, useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import type { Tone } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import type { Voice } from "../../hooks/useVoice";
 import { Tap } from "../tap";
 import { FittedText, Icon } from "../text";
@@ -17,10 +17,13 @@ interface Props {
   tone?: Tone;
 }
 
-function CaptionText({ text, kind = "cue", tone = kind === "hint" ? "soft" : "text" }: Props) {
+function CaptionText({ text, kind = "cue", tone }: Props) {
   const { isTablet } = useTheme().layout;
   return (
-    <FittedText size={SIZES[kind][isTablet ? 1 : 0]} tone={tone}>
+    <FittedText
+      size={SIZES[kind][isTablet ? 1 : 0]}
+      tone={tone ?? (kind === "hint" ? "soft" : "text")}
+    >
       {text}
     </FittedText>
   );
@@ -45,7 +48,7 @@ export function speakerIcon(voice: Voice, clip: string | undefined): IconName {
 }
 
 export function SpeakerMark({ voice, clip }: { voice: Voice; clip: string | undefined }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const canSay = voice.canSay(clip);
   return (
     <View {...(!canSay && { role: "img", "aria-label": t("session.noVoice"), testID: "no-voice" })}>

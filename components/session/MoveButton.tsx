@@ -1,12 +1,20 @@
-import { useTranslation } from "react-i18next";
-
+import { useSpeaker } from "../../contexts/devices";
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch } from "../../hooks/useStore";
 import { takeSteps } from "../../store/sessionActions";
 import { Button } from "../button";
 
 export function MoveButton({ by, disabled }: { by: -1 | 1; disabled?: boolean }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
+  const speaker = useSpeaker();
+
+  function move(): void {
+    // Left to the new item, falling silent would draw the screen a second time.
+    void speaker.say();
+    dispatch(takeSteps({ kind: "move", by }));
+  }
+
   return (
     <Button
       stacked
@@ -15,7 +23,7 @@ export function MoveButton({ by, disabled }: { by: -1 | 1; disabled?: boolean })
       icon={by > 0 ? "next" : "back"}
       label={t(by > 0 ? "session.next" : "session.previous")}
       disabled={disabled}
-      onTap={() => dispatch(takeSteps({ kind: "move", by }))}
+      onTap={move}
     />
   );
 }

@@ -1,5 +1,4 @@
-import { useKeepAwake } from "expo-keep-awake";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import styled, { useTheme } from "styled-components/native";
 
 import { Fill, HandedFill, HandedRow } from "../layout";
@@ -25,10 +24,11 @@ export function TherapyFrame({
   tools,
   actions,
 }: Props) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { isWide, isTablet, isTight, gap } = useTheme().layout;
   const isLadder = isTablet && !isWide;
-  const actionCard = (
+  // Where no setup screen gave time to draw it ahead, the top bar answers the tap.
+  const isPainted = useDeferredValue(true, false);
+  const actionCard = isPainted && (
     <Panel>
       {!isLadder && tools?.(false)}
       <HandedRow gap={gap}>{actions}</HandedRow>
@@ -41,10 +41,10 @@ export function TherapyFrame({
         <Margins>
           {isTablet && topBar}
           <HandedFill gap={gap * 2}>
-            <Fill>{stage}</Fill>
+            <Fill>{isPainted && stage}</Fill>
             <Side>
               {!isTablet && topBar}
-              <Fill>{caption}</Fill>
+              <Fill>{isPainted && caption}</Fill>
               {actionCard}
             </Side>
           </HandedFill>
@@ -57,11 +57,11 @@ export function TherapyFrame({
       <Margins>
         {topBar}
         <HandedFill gap={gap}>
-          <Fill>{stage}</Fill>
-          {isLadder && tools && <Ladder>{tools(true)}</Ladder>}
+          <Fill>{isPainted && stage}</Fill>
+          {isPainted && isLadder && tools && <Ladder>{tools(true)}</Ladder>}
         </HandedFill>
         <CaptionSpace $height={captionHeight * (isTablet ? 2 : isTight ? 1 : tools ? 1.3 : 1.6)}>
-          {caption}
+          {isPainted && caption}
         </CaptionSpace>
         {actionCard}
       </Margins>

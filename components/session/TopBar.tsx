@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { retryWrites } from "../../store/reportActions";
 import { endActiveSession } from "../../store/sessionActions";
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function TopBar({ session: { part, position, trials }, onEnd, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isTight } = useTheme().layout;
   const hasUnsavedChanges = useAppSelector((state) => state.runtime.hasUnsavedChanges);
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
-export * from "./Caption";
-export * from "./MoveButton";
-export * from "./PictureStack";
-export * from "./TherapyFrame";
-export * from "./TopBar";
-export * from "./PictureSheet";
+export { Caption, speakerIcon, SpokenCaption } from "./Caption";
+export { MoveButton } from "./MoveButton";
+export { PictureStack, PictureStage } from "./PictureStack";
+export { TherapyFrame } from "./TherapyFrame";
+export { TopBar } from "./TopBar";
+export { PictureSheet, SpokenRow } from "./PictureSheet";

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";
 import { canHidePicture } from "../../therapy/cues";
 import type { Setup } from "../../therapy/setup";
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function PracticeChoices({ setup: { cueSequence, scoring, hidePicture }, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const usual = useAppSelector((state) => state.settings.cueSequence);
   const sequence = cueSequence ?? usual;
   return (

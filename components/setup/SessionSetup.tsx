@@ -1,10 +1,7 @@
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
-
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { setupChanged } from "../../store/plans";
 import { selectActiveClientId, selectPool, selectSetup } from "../../store/selectors";
-import { beginSession } from "../../store/sessionActions";
 import {
   ITEM_COUNTS,
   ORDERS,
@@ -21,19 +18,14 @@ import { WordChoices } from "./WordChoices";
 
 const PROMPT_GROUP_ICONS = { both: "describe", meaning: "definition", sound: "listen" } as const;
 
-export function SessionSetup({ part }: { part: SetupPart }) {
-  const { t } = useTranslation();
+export function SessionSetup({ part, onStart }: { part: SetupPart; onStart: () => void }) {
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const clientId = useAppSelector(selectActiveClientId);
   const setup = useAppSelector((state) => selectSetup(state, clientId, part));
   const count = useAppSelector((state) => selectPool(state, clientId, part, setup).length);
   const onChange = (change: Partial<Setup>): void =>
     void dispatch(setupChanged({ clientId, part, change }));
-
-  async function start(): Promise<void> {
-    await dispatch(beginSession(part, setup));
-    router.replace(`/session/${part}`);
-  }
 
   const length = (
     <Group heading={t("setup.session")}>
@@ -58,7 +50,7 @@ export function SessionSetup({ part }: { part: SetupPart }) {
     <ScrollScreen
       title={t(`parts.${part}`)}
       status={count > 0 ? t("setup.matches", { count }) : t("setup.noMatch")}
-      action={{ icon: "play", label: t("setup.start"), disabled: count === 0, onTap: start }}
+      action={{ icon: "play", label: t("setup.start"), disabled: count === 0, onTap: onStart }}
     >
       <Halves
         first={

@@ -1,7 +1,7 @@
 import { isEqual, range, xor } from "es-toolkit";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { wordListHref } from "../../hooks/navigation";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectListSize } from "../../store/selectors";
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function WordChoices({ part, clientId, setup, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { source, categories, types, syllableMin, syllableMax } = setup;
   const count = useAppSelector((state) => selectListSize(state, clientId));
   const isFiltered = source !== "list";

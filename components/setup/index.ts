@@ -1,1 +1,1 @@
-export * from "./SessionSetup";
+export { SessionSetup } from "./SessionSetup";

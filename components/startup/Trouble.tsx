@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { EmptyState, Paper } from "../screen";
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 
 /** A calm whole screen for when the app cannot go on. It needs no store. */
 export function Trouble({ kind, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   return (
     <Paper role="main">
       <EmptyState icon="info" title={t(`trouble.${kind}.title`)} body={t(`trouble.${kind}.body`)}>

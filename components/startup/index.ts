@@ -1,2 +1,2 @@
-export * from "./Startup";
-export * from "./Trouble";
+export { Startup } from "./Startup";
+export { Trouble } from "./Trouble";

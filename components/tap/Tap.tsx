@@ -1,6 +1,6 @@
 import { selectionAsync } from "expo-haptics";
 import { noop } from "es-toolkit";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, use, useRef } from "react";
 import {
   type GestureResponderEvent,
   Platform,
@@ -10,6 +10,8 @@ import {
 } from "react-native";
 
 import { TARGET } from "../../constants/theme";
+import { IsShownContext } from "../../contexts/layer";
+import { useLanguage } from "../../contexts/texts";
 import { isSwipe, type Place, tapGate } from "../../therapy/tapGate";
 
 export interface TapProps {
@@ -48,10 +50,13 @@ export function Tap({
   style,
   children,
 }: TapProps & { style?: StyleProp<ViewStyle>; children: ReactNode }) {
+  const language = useLanguage();
+  const isShown = use(IsShownContext);
   const pressedAt = useRef<Place>(undefined);
 
   function act(place?: Place): void {
-    if (tapGate.accept(performance.now(), place)) {
+    // A phone's hardware keyboard can reach a control on a hidden layer.
+    if (isShown() && tapGate.accept(performance.now(), place)) {
       onTap();
       if (!IS_BROWSER) {
         selectionAsync().catch(noop);
@@ -96,6 +101,7 @@ export function Tap({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityLanguage={language}
       aria-checked={checked}
       aria-expanded={expanded}
       disabled={disabled}

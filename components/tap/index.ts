@@ -1,1 +1,2 @@
-export * from "./Tap";
+export { steady } from "./steady";
+export { Tap, type TapProps } from "./Tap";

@@ -3,6 +3,7 @@ import { useTheme } from "styled-components/native";
 
 import type { Tone } from "../../constants/theme";
 import { BOXED_SCALE, TYPE, type TypeVariant } from "../../constants/type";
+import { useLanguage } from "../../contexts/texts";
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -20,6 +21,7 @@ export function Text({
   style,
   ...props
 }: Props) {
+  const language = useLanguage();
   const { colors, layout } = useTheme();
   const { family, size, lineHeight } = TYPE[variant];
   const limit = Math.min(TYPE[variant].mostScale, boxed ? BOXED_SCALE : Infinity);
@@ -33,5 +35,12 @@ export function Text({
     textAlign: centered ? "center" : "left",
     color: colors[tone],
   } as const;
-  return <PlainText allowFontScaling={false} style={[face, style]} {...props} />;
+  return (
+    <PlainText
+      accessibilityLanguage={language}
+      allowFontScaling={false}
+      style={[face, style]}
+      {...props}
+    />
+  );
 }

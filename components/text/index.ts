@@ -1,4 +1,4 @@
 export { FittedText } from "./FittedText";
 export { Icon } from "./Icon";
-export * from "./icons";
+export { CATEGORY_ICONS, CUE_ICONS, PROMPT_ICONS, SENTENCE_ICONS } from "./icons";
 export { Text } from "./Text";

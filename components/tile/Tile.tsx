@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { TARGET, type Tone } from "../../constants/theme";
-import { Tap, type TapProps } from "../tap";
+import { useTexts } from "../../contexts/texts";
+import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
 
 export type TileState = "waiting" | "suggested" | "playing" | "current" | "used";
@@ -38,8 +38,10 @@ interface Props extends TapProps {
 }
 
 /** A cue or a prompt: a raised key that sinks once it has been used. */
-export function Tile({ icon, state, round = false, height, label, ...tap }: Props) {
-  const { t } = useTranslation();
+export const Tile = steady(PlainTile);
+
+function PlainTile({ icon, state, round = false, height, label, ...tap }: Props) {
+  const t = useTexts();
   const { isTablet, isTight } = useTheme().layout;
   const { ink, mark } = LOOKS[state];
   return (

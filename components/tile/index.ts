@@ -1,1 +1,1 @@
-export * from "./Tile";
+export { promptState, Tile, type TileState } from "./Tile";

@@ -1,11 +1,11 @@
 import { isEqual } from "es-toolkit";
 import { Image } from "expo-image";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { PICTURE_BACKDROP } from "../../constants/colors";
 import type { IconName } from "../../constants/glyphs";
+import { useTexts } from "../../contexts/texts";
 import type { Photo } from "../../device/devices";
 import { centreCrop, type Crop, CROP_MOVES, type CropMove, moveCrop } from "../../therapy/crop";
 import { Button } from "../button";
@@ -30,7 +30,7 @@ interface Props {
 
 /** A square crop by taps alone. */
 export function Cropper({ photo, onUse, onClose }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const [crop, setCrop] = useState(centreCrop(photo));
   const [status, setStatus] = useState<"saving" | "notSaved">();
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useDevices } from "../../contexts/devices";
+import { useTexts } from "../../contexts/texts";
 import type { Photo, Photos, PhotoSource } from "../../device/devices";
 import { useAppDispatch } from "../../hooks/useStore";
 import { storePhoto } from "../../store/wordActions";
@@ -16,7 +16,7 @@ import type { Editing } from "./editing";
 const SOURCES = ["camera", "gallery"] as const;
 
 export function PhotoSection({ form, onChange, problemOf, image }: Editing & { image?: string }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { photos } = useDevices();
   const dispatch = useAppDispatch();
   const [picked, setPicked] = useState<Photo>();

@@ -1,6 +1,6 @@
 import { compact, omit } from "es-toolkit";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";
 import { CUE_KINDS, CUE_LEVELS, PROMPTS } from "../../therapy/vocabulary";
 import { ANSWER_LIMIT, CUE_LIMIT } from "../../therapy/wordForm";
@@ -11,7 +11,7 @@ import type { Editing } from "./editing";
 
 /** The cues and the Describe prompts, folded away until they are wanted. */
 export function TextsSection({ form: { cues, answers }, onChange, problemOf }: Editing) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const questions = useAppSelector((state) => state.pack.questions);
   const picked = PROMPTS.filter((id) => id in answers);
   return (

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+import * as v from "valibot";
 
+import { useTexts } from "../../contexts/texts";
 import { goBack, useLeaveGuard } from "../../hooks/navigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectBuiltInsById } from "../../store/selectors";
@@ -17,9 +18,11 @@ import { PhotoSection } from "./PhotoSection";
 import { TextsSection } from "./TextsSection";
 import { OwnerSection, PartsSection, WordSection } from "./WordSection";
 
+const fieldOf = (issue: v.GenericIssue): string => v.getDotPath(issue) ?? "";
+
 /** Edits a word of the user's, customizes a built-in one or, given none, makes a new one. */
 export function WordEditor({ word }: { word?: Word }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const dispatch = useAppDispatch();
   const clientId = useAppSelector(selectActiveClientId);
   const language = useAppSelector((state) => state.pack.language);
@@ -30,7 +33,7 @@ export function WordEditor({ word }: { word?: Word }) {
   const draft = useAppSelector((state): WordForm | undefined => state.drafts[draftId]);
   const saved = word ? toForm(word) : blankForm(clientId, language);
   const form = draft ?? saved;
-  const checked = wordFormSchema(!builtIn).safeParse(form);
+  const checked = v.safeParse(wordFormSchema(!builtIn), form);
   const [flagged, setFlagged] = useState<string[]>([]);
   const [rewinds, setRewinds] = useState(0);
   const [stage, setStage] = useState<"restoring" | "done">();
@@ -44,14 +47,14 @@ export function WordEditor({ word }: { word?: Word }) {
   }, [stage]);
 
   // Only what was wrong when Save was tapped is flagged, so a field just added is not scolded.
-  const issues = checked.error?.issues.filter(({ path }) => flagged.includes(path.join("."))) ?? [];
+  const issues = checked.issues?.filter((issue) => flagged.includes(fieldOf(issue))) ?? [];
   const editing: Editing = {
     form,
     onChange: (change) => dispatch(changeDraft(draftId, saved, change)),
     problemOf: (field, limit) =>
       problemText(
         t,
-        issues.find(({ path }) => path.join(".").startsWith(field)),
+        issues.find((issue) => fieldOf(issue).startsWith(field)),
         limit
       ),
   };
@@ -63,10 +66,10 @@ export function WordEditor({ word }: { word?: Word }) {
 
   function save(): void {
     if (checked.success) {
-      dispatch(saveWord(id, checked.data));
+      dispatch(saveWord(id, checked.output));
       return finish();
     }
-    const paths = checked.error.issues.map(({ path }) => path.join("."));
+    const paths = checked.issues.map(fieldOf);
     setFlagged(paths);
     setRewinds(rewinds + Number(paths.includes("photo") || paths.includes("text")));
   }

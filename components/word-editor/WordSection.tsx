@@ -1,7 +1,7 @@
 import { range, xor } from "es-toolkit";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { useClientName } from "../../hooks/useClient";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectListings } from "../../store/selectors";
@@ -37,7 +37,7 @@ export function WordSection({
   builtIn,
   saved,
 }: Editing & { builtIn?: Word; saved: WordForm }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const [typed, folded] = [spelling(form.text), fold(form.text)];
   const isRepeat = useAppSelector(
     (state) =>
@@ -103,7 +103,7 @@ export function WordSection({
 }
 
 export function PartsSection({ form, onChange, problemOf }: Editing) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const parts = possibleParts(form);
   return (
     <Section heading={t("editor.parts")}>
@@ -126,7 +126,7 @@ export function PartsSection({ form, onChange, problemOf }: Editing) {
 }
 
 export function OwnerSection({ form, onChange }: Editing) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const activeId = useAppSelector(selectActiveClientId);
   const [clientId] = useState(form.ownerId ?? activeId);
   const name = useClientName(clientId);

@@ -1,1 +1,1 @@
-export * from "./WordEditor";
+export { WordEditor } from "./WordEditor";

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppDispatch } from "../../hooks/useStore";
 import { wordsSwitched } from "../../store/settings";
 import type { Word } from "../../therapy/word";
@@ -12,7 +12,7 @@ import { Text } from "../text";
 
 /** Switches every listed word. It asks first, since the single switches cannot be brought back. */
 export function SwitchAll({ words }: { words: Word[] }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isRoomy } = useTheme().layout;
   const dispatch = useAppDispatch();
   const [asked, setAsked] = useState<"on" | "off">();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 
+import { useTexts } from "../../contexts/texts";
 import { usePrepared, useVoice } from "../../hooks/useVoice";
 import { isWordItself, type Word } from "../../therapy/word";
 import { AnswerRow } from "../describe";
@@ -15,7 +15,7 @@ export const editButtonOf = (t: TFunction, { source }: Word) =>
     : { icon: "tune" as const, label: t("words.customize") };
 
 export function WordPreview({ word, onClose }: { word: Word; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const voice = useVoice();
   const cues = word.cues.filter(({ level, text }) => !isWordItself(level) || text !== word.text);
   usePrepared([word, ...cues, ...word.prompts].map(({ audio }) => audio));

@@ -1,9 +1,9 @@
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import styled, { useTheme } from "styled-components/native";
 
 import { RADIUS, TARGET } from "../../constants/theme";
+import { useTexts } from "../../contexts/texts";
 import { useClientName } from "../../hooks/useClient";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { wordsSwitched } from "../../store/settings";
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function WordRow({ word, onPreview, onDelete }: Props) {
-  const { t } = useTranslation();
+  const t = useTexts();
   const { isRoomy, isNarrow } = useTheme().layout;
   const dispatch = useAppDispatch();
   const { id, text, source } = word;

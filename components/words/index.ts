@@ -1,5 +1,5 @@
-export * from "./ListTile";
-export * from "./useWordSearch";
-export * from "./WordPreview";
-export * from "./WordRow";
-export * from "./SwitchAll";
+export { ListTile } from "./ListTile";
+export { useWordSearch } from "./useWordSearch";
+export { WordPreview } from "./WordPreview";
+export { WordRow } from "./WordRow";
+export { SwitchAll } from "./SwitchAll";

@@ -1,23 +1,26 @@
-import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTheme } from "styled-components/native";
 
+import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectListings } from "../../store/selectors";
 import { searchWords } from "../../therapy/search";
 import type { Category } from "../../therapy/vocabulary";
+import type { Word } from "../../therapy/word";
 import { categoryFilterOptions, Picker, SearchField } from "../form";
 import { Grid } from "../layout";
 
-/** A search field and a category picker, and the words that they let through. */
-export function useWordSearch(categories: readonly Category[]) {
-  const { t } = useTranslation();
+/** A search field and a category picker, and the words that they and `isWanted` let through. */
+export function useWordSearch(categories: readonly Category[], isWanted: (word: Word) => boolean) {
+  const t = useTexts();
   const listings = useAppSelector(selectListings);
   const [query, setQuery] = useState("");
   const [category, setCategory] = useState<Category | "all">("all");
   const { isRoomy } = useTheme().layout;
+  // A typed letter or a picked filter shows at once, and the rows follow.
+  const words = useDeferredValue(searchWords(listings, query, category).filter(isWanted));
   return {
-    found: searchWords(listings, query, category),
+    words,
     renderSearch: (extraFilter: ReactNode) => (
       <Grid columns={isRoomy ? 2 : 1} gap={6}>
         <SearchField label={t("words.search")} value={query} onChangeText={setQuery} />

@@ -1,9 +1,12 @@
+import { attemptAsync, noop } from "es-toolkit";
 import { createStore, del, delMany, get, promisifyRequest, set } from "idb-keyval";
 
 import type { Files } from "../devices";
 
 export function createBrowserFiles(): Files {
   const store = createStore("sayable", "files");
+  // Opens the database while the app starts. Any failure shows at the first real read.
+  void attemptAsync(() => store("readonly", noop));
   const addresses = new Map<string, string>();
 
   async function pathsIn(folder: string): Promise<string[]> {

@@ -31,6 +31,7 @@ export const words = {
   },
   wordList: {
     edit: "Choose the words",
+    size_zero: "No words",
     size_one: "{{count}} word",
     size_other: "{{count}} words",
     chosen_zero: "Tap the pictures to practice",

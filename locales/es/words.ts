@@ -32,6 +32,7 @@ export const words = {
   },
   wordList: {
     edit: "Elegir las palabras",
+    size_zero: "Ninguna palabra",
     size_one: "{{count}} palabra",
     size_other: "{{count}} palabras",
     chosen_zero: "Toque las imágenes que quiera",

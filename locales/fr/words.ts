@@ -32,6 +32,7 @@ export const words = {
   },
   wordList: {
     edit: "Choisir les mots",
+    size_zero: "Aucun mot",
     size_one: "{{count}} mot",
     size_other: "{{count}} mots",
     chosen_zero: "Touchez les images à travailler",

@@ -32,6 +32,7 @@ export const words = {
   },
   wordList: {
     edit: "Scegli le parole",
+    size_zero: "Nessuna parola",
     size_one: "{{count}} parola",
     size_other: "{{count}} parole",
     chosen_zero: "Tocchi le immagini su cui esercitarsi",

@@ -32,6 +32,7 @@ export const words = {
   },
   wordList: {
     edit: "Escolher as palavras",
+    size_zero: "Nenhuma palavra",
     size_one: "{{count}} palavra",
     size_other: "{{count}} palavras",
     chosen_zero: "Toque nas figuras que quer treinar",

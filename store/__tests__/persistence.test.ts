@@ -10,7 +10,13 @@ import { DamagedRecordsError, setAside } from "../persistence/records";
 import { wordListToggled } from "../plans";
 import { deleteReport, loadHistory, loadReport, moveReport, retryWrites } from "../reportActions";
 import { selectActiveSession } from "../selectors";
-import { beginSession, beginTest, endActiveSession, takeSteps } from "../sessionActions";
+import {
+  beginPlanned,
+  beginSession,
+  endActiveSession,
+  planPart,
+  takeSteps,
+} from "../sessionActions";
 import { saveWord, storePhoto } from "../wordActions";
 import { wordsDeleted } from "../words";
 
@@ -69,7 +75,7 @@ describe("opening", () => {
     await app.act(takeSteps(score("correct"), NEXT));
     expect(selectActiveSession((await launch(stores)).state()).position).toBe(1);
 
-    await app.act(beginTest());
+    await app.act(beginPlanned(await app.act(planPart("test"))));
     await app.act(takeSteps(score("correct"), NEXT));
     const { reports } = await (await launch(stores)).act(loadHistory(id));
     expect(

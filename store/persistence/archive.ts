@@ -1,5 +1,5 @@
 import { attempt, compact, isPlainObject, Mutex } from "es-toolkit";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { type Files, OUTBOX_FOLDER } from "../../device/devices";
 import { type ClientId, clientKey } from "../../therapy/client";
@@ -15,7 +15,7 @@ export interface Index extends History {
 export type Archive = ReturnType<typeof createArchive>;
 
 // An index is only a cache, so a quick look at it will do.
-const indexSchema = z.custom<Index>(
+const indexSchema = v.custom<Index>(
   (value) => isPlainObject(value) && Array.isArray(value.reports) && isPlainObject(value.wordsIn)
 );
 
@@ -34,7 +34,7 @@ export function createArchive(files: Files) {
   }
 
   async function readFile<Value>(
-    schema: z.ZodType<Value>,
+    schema: v.GenericSchema<unknown, Value>,
     path: string
   ): Promise<Value | undefined> {
     const text = await files.read(path);

@@ -1,9 +1,10 @@
 import { noop, union } from "es-toolkit";
-import type { z } from "zod";
+import type { GenericSchema } from "valibot";
 
 import type { Devices } from "../../device/devices";
 import { clientSchema, planSchema } from "../../therapy/client";
 import { sessionSchema } from "../../therapy/session";
+import type { Language } from "../../therapy/vocabulary";
 import { customizationSchema, customWordSchema } from "../../therapy/word";
 import { wordDraftSchema } from "../../therapy/wordForm";
 import { settingsSchema } from "../settings";
@@ -14,7 +15,7 @@ import type { WriteQueue } from "./writeQueue";
  * The stored slices. Settings are one record, and the rest a record an entry, so that no value
  * nears Android's 2 MB limit and a tap rewrites only what it changed.
  */
-export const SCHEMAS: Record<string, z.ZodType> = {
+export const SCHEMAS: Record<string, GenericSchema> = {
   settings: settingsSchema,
   clients: clientSchema,
   plans: planSchema,
@@ -80,6 +81,12 @@ export async function eraseSetAside(files: Stores["files"], clientId: string): P
       await files.remove(path);
     }
   }
+}
+
+/** A quick look, so that the words can load while everything else is read. */
+export async function peekLanguage({ storage }: Stores): Promise<Language | undefined> {
+  const [[, text]] = await storage.multiGet([SETTINGS_KEY]);
+  return decode(settingsSchema, text)?.language;
 }
 
 /** Reads everything or rejects, and writes nothing. `lone` records have one good copy, not two. */

@@ -8,7 +8,7 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 
 import { groupBy, partition, sortBy } from "es-toolkit";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { type Entry, readBank } from "../../content/bank";
 import { plainWords } from "../../content/lines";
@@ -33,7 +33,7 @@ const { values, positionals: named } = parseArgs({
   options: { language: { type: "string", default: "en" } },
   allowPositionals: true,
 });
-const language = z.enum(LANGUAGES).parse(values.language);
+const language = v.parse(v.picklist(LANGUAGES), values.language);
 const { entries } = readBank(join(import.meta.dirname, "../../content"), language);
 const pictureOf = ({ id }: Entry): string => join(PICTURES, `${id}.webp`);
 

@@ -2,6 +2,7 @@ import { existsSync, readdirSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { groupBy, uniq } from "es-toolkit";
+import * as v from "valibot";
 
 import type { Bank } from "../../content/bank";
 import { audioOf } from "../../content/records";
@@ -71,7 +72,7 @@ export function writePack(bank: Bank) {
   const { places, packs } = layOutClips(
     groupBy([...homes.keys()], (key) => `${language}_${homes.get(key)}`)
   );
-  const pack = contentPackSchema.parse({
+  const pack = v.parse(contentPackSchema, {
     language,
     words,
     test,

@@ -2,18 +2,18 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { parse } from "yaml";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { PHOTOS, PICTURES } from "./paths";
 
-const creditsSchema = z.record(
-  z.string(),
-  z.strictObject({ author: z.string(), license: z.string(), source: z.string() })
+const creditsSchema = v.record(
+  v.string(),
+  v.strictObject({ author: v.string(), license: v.string(), source: v.string() })
 );
 
 /** Copies the photographs' credits to where the app's About screen reads them. */
 export function writePhotoCredits(): void {
-  const credits = creditsSchema.parse(parse(readFileSync(join(PHOTOS, "credits.yaml"), "utf8")));
+  const credits = v.parse(creditsSchema, parse(readFileSync(join(PHOTOS, "credits.yaml"), "utf8")));
   const listed = Object.entries(credits).map(([id, credit]) => ({
     title: id.slice(2).replaceAll("_", " "),
     ...credit,

@@ -1,19 +1,30 @@
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
-import { z } from "zod";
+import * as v from "valibot";
 
 import { readBank } from "../../content/bank";
+import { positiveInteger } from "../../therapy/schemas";
 import { LANGUAGES } from "../../therapy/vocabulary";
 import { ROLES } from "./catalog";
 import { CONTENT } from "./paths";
 import { restoreClips } from "./store";
 
+const count = v.pipe(v.string(), v.toNumber(), positiveInteger);
+const optionsSchema = v.object({
+  language: v.optional(v.picklist(LANGUAGES), "en"),
+  jobs: v.optional(count, String(availableParallelism())),
+  alone: v.optional(count),
+  rounds: v.optional(count),
+  check: v.optional(v.picklist(["packed", "single"]), "packed"),
+  role: v.optional(v.array(v.picklist(ROLES)), ROLES),
+});
+
 /** Reads the options that the voice, listen and pack commands share, and opens their bank. */
 export function startCommand() {
   // A slip in a YAML file is the usual failure, and a stack trace would bury its message.
   process.on("uncaughtException", (error) => {
-    console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
+    console.error(v.isValiError(error) ? v.summarize(error.issues) : error.message);
     process.exit(1);
   });
   const { values } = parseArgs({
@@ -26,16 +37,7 @@ export function startCommand() {
       role: { type: "string", multiple: true },
     },
   });
-  const { language, jobs, role, ...listening } = z
-    .object({
-      language: z.enum(LANGUAGES).default("en"),
-      jobs: z.coerce.number().int().min(1).default(availableParallelism()),
-      alone: z.coerce.number().int().min(1).optional(),
-      rounds: z.coerce.number().int().min(1).optional(),
-      check: z.enum(["packed", "single"]).default("packed"),
-      role: z.array(z.enum(ROLES)).default([...ROLES]),
-    })
-    .parse(values);
+  const { language, jobs, role, ...listening } = v.parse(optionsSchema, values);
   restoreClips(language);
   return { bank: readBank(CONTENT, language), jobs, roles: role, ...listening };
 }

@@ -3,10 +3,11 @@ import path from "node:path";
 import { promisify } from "node:util";
 
 import { diffArrays } from "diff";
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { Bank, Voice } from "../../content/bank";
 import { wordsOf } from "../../content/lines";
+import { integer } from "../../therapy/schemas";
 import { PYTHON } from "../pictures/paths";
 import { SOURCES } from "./paths";
 import { espeak } from "./phonemes";
@@ -15,11 +16,9 @@ export interface Listener {
   model: "whisper-base" | "whisper-small";
   /** The most clips heard in a row. Company helps a recognizer, so 1 is the hardest test. */
   together: number;
-  /** Whisper was made for 30. Fewer are quicker, and a little less sure. */
-  seconds?: number;
 }
 
-const transcriptSchema = z.object({ clips: z.int(), text: z.string() });
+const transcriptSchema = v.object({ clips: integer, text: v.string() });
 
 /** Each word as a string of sounds, so that "pair" counts for "pear". */
 function soundsOf(words: string[], voice: Voice): string[] {
@@ -50,12 +49,11 @@ function compare(written: string[], heard: string[], voice: Voice): boolean[] {
 /** The words of each clip that a recognizer, which is never shown the text, fails to hear. */
 export async function missedWords(
   { language, voice }: Bank,
-  { model, together, seconds = 30 }: Listener,
+  { model, together }: Listener,
   clips: { file: string; text: string }[]
 ): Promise<string[][]> {
   const { stdout } = await promisify(execFile)(PYTHON, [
     path.join(import.meta.dirname, "recognize.py"),
-    `--seconds=${seconds}`,
     path.join(SOURCES, model),
     language,
     String(together),
@@ -66,7 +64,7 @@ export async function missedWords(
     .trim()
     .split("\n")
     .flatMap((row) => {
-      const transcript = transcriptSchema.parse(JSON.parse(row));
+      const transcript = v.parse(transcriptSchema, JSON.parse(row));
       const group = waiting.splice(0, transcript.clips);
       const verdicts = compare(group.flat(), wordsOf(transcript.text), voice);
       return group.map((words) => words.filter(() => !verdicts.shift()));

@@ -3,9 +3,10 @@ import path from "node:path";
 
 import { range } from "es-toolkit";
 import { InferenceSession, Tensor } from "onnxruntime-node";
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { Voice } from "../../content/bank";
+import { integer } from "../../therapy/schemas";
 import { extractGraph, findTensors } from "./graph";
 import { SOURCES, STUDIO } from "./paths";
 
@@ -74,9 +75,10 @@ function blendStyles(speakers: Voice["speakers"]): Float32Array {
  * fill out a short one. So it is given the statistics of a long `passage` in place of its own.
  */
 export async function loadKokoro(speakers: Voice["speakers"], passage: string): Promise<Speak> {
-  const { vocab } = z
-    .object({ model: z.object({ vocab: z.record(z.string(), z.int()) }) })
-    .parse(JSON.parse(readFileSync(path.join(MODEL, "tokenizer.json"), "utf8"))).model;
+  const { vocab } = v.parse(
+    v.object({ model: v.object({ vocab: v.record(v.string(), integer) }) }),
+    JSON.parse(readFileSync(path.join(MODEL, "tokenizer.json"), "utf8"))
+  ).model;
   const file = readFileSync(path.join(MODEL, "onnx/model.onnx"));
   const stage = (inputs: string[], outputs: string[]) =>
     InferenceSession.create(extractGraph(file, inputs, outputs), { intraOpNumThreads: 1 });

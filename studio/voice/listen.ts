@@ -1,6 +1,6 @@
 import { renameSync, rmSync } from "node:fs";
 
-import { chunk, sortBy, sumBy } from "es-toolkit";
+import { chunk, range, sortBy, sumBy } from "es-toolkit";
 import pMap from "p-map";
 
 import { wordsOf } from "../../content/lines";
@@ -10,20 +10,22 @@ import { showProgress, startCommand } from "./command";
 import { type Listener, missedWords } from "./hearing";
 import { writeWhole } from "./paths";
 import { clipFile, hasClip } from "./store";
-import { TAKES } from "./takes";
+import { SENTENCE_TAKES, TAKES } from "./takes";
 import { openVerdicts } from "./verdicts";
 
-const BATCH = 100;
 const QUICK: Listener = { model: "whisper-base", together: 25 };
 const CAREFUL: Listener = { model: "whisper-small", together: 25 };
-const SINGLE: Listener = { model: "whisper-small", together: 1, seconds: 4 };
+const SINGLE: Listener = { model: "whisper-small", together: 1 };
 
-const everyTake = (listener: Listener) => TAKES.map((_, take) => ({ listener, take }));
+const takesFor = (listener: Listener, count: number) =>
+  range(count).map((take) => ({ listener, take }));
 
 const { bank, jobs, roles, alone, rounds, check } = startCommand();
 /** A clip goes on to the next round only while a word of it is missed. Take 0 is the clip itself. */
 const ROUNDS =
-  check === "single" ? everyTake(SINGLE) : [{ listener: QUICK, take: 0 }, ...everyTake(CAREFUL)];
+  check === "single"
+    ? takesFor(SINGLE, TAKES.length)
+    : [{ listener: QUICK, take: 0 }, ...takesFor(CAREFUL, SENTENCE_TAKES)];
 const verdicts = openVerdicts(check);
 const booth = openBooth(bank, jobs);
 
@@ -59,11 +61,11 @@ function isDue({ key, role }: Clip, round: number): boolean {
 }
 
 async function hearAll(name: string, clips: Clip[]) {
-  for (const round of ROUNDS.slice(0, rounds).keys()) {
+  for (const [round, { listener }] of ROUNDS.slice(0, rounds).entries()) {
     const due = clips.filter((clip) => isDue(clip, round));
     const advance = showProgress(`Hearing ${name}, round ${round + 1}`, due.length);
     const hear = (batch: Clip[]) => hearBatch(batch, round).then(() => advance(batch.length));
-    await pMap(chunk(due, BATCH), hear, { concurrency: jobs });
+    await pMap(chunk(due, listener.together > 1 ? 100 : 16), hear, { concurrency: jobs });
   }
   return clips.map(({ key }) => verdicts.read(key)?.missed ?? []);
 }
@@ -94,7 +96,7 @@ for (const role of roles.filter((name) => name !== "sound")) {
   if (alone) {
     const sample = clips.slice(0, alone);
     const files = sample.map(({ key, line }) => ({ file: clipFile(key), text: line.text }));
-    const missed = await missedWords(bank, { ...CAREFUL, together: 1 }, files);
+    const missed = await missedWords(bank, SINGLE, files);
     rates.push(report(`${role}s alone`, sample, missed));
   } else {
     rates.push(report(`${role}s`, clips, await hearAll(`${role}s`, clips)));

@@ -11,7 +11,8 @@ from faster_whisper.tokenizer import Tokenizer
 from numpy.typing import NDArray
 
 SAMPLE_RATE = 16_000
-# Whisper works through 30 seconds, so a group costs little more than one clip.
+# Whisper always works through this much, so a group costs little more than one clip.
+SECONDS = 30
 WINDOW = 28 * SAMPLE_RATE
 GAP = SAMPLE_RATE // 4
 BATCH = 8
@@ -31,7 +32,6 @@ def grouped(files: list[str], most: int) -> Iterator[list[NDArray[np.float32]]]:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--seconds", type=int, default=30, help="how much the model hears at once")
     parser.add_argument("model")
     parser.add_argument("language")
     parser.add_argument("most", type=int, help="the most clips in a group")
@@ -42,14 +42,14 @@ def main() -> None:
     groups = list(grouped(options.files, options.most))
     for start in range(0, len(groups), BATCH):
         batch = groups[start : start + BATCH]
-        spans = [pad_or_trim(np.concatenate(each), options.seconds * SAMPLE_RATE) for each in batch]
+        spans = [pad_or_trim(np.concatenate(each), SECONDS * SAMPLE_RATE) for each in batch]
         features = np.stack([whisper.feature_extractor(span, padding=0) for span in spans])
         results = whisper.model.generate(
             whisper.encode(features),
             [[*tokenizer.sot_sequence, tokenizer.no_timestamps]] * len(batch),
             beam_size=1,
             # Whisper sometimes loops. The next round hears that group again.
-            max_length=2 * TOKENS_A_SECOND * options.seconds,
+            max_length=2 * TOKENS_A_SECOND * SECONDS,
         )
         for group, result in zip(batch, results, strict=True):
             text = tokenizer.decode(result.sequences_ids[0])

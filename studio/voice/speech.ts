@@ -1,4 +1,4 @@
-import { median, range } from "es-toolkit";
+import { clamp, median, range } from "es-toolkit";
 
 import type { Voice } from "../../content/bank";
 import { FRAME, type Script, type Speak, type Speech } from "./kokoro";
@@ -9,6 +9,7 @@ const SILENT_FRAMES = [0, 1];
 /** Sound runs a phoneme ahead of the model's timing, so the space before a line holds its onset. */
 const ONSET = 4;
 const OPENING_VOWEL = /^[ˈˌ]?[aeiouyæɐɑɔəɛɜɪøœʊʌAIOWY]/;
+const MARK = /[ˈˌ\p{Mark}]/u;
 const LEAST_LAST_PHONEME = 5;
 const DRAWL = 1.3;
 const LOWEST_VOICED_HERTZ = 60;
@@ -80,6 +81,30 @@ export const lifted = (script: Script): Script => ({
     pitch.set(
       pitch.map((hertz) => (isVoiced(hertz) ? Math.max(hertz, (hertz + middle) / 2) : hertz))
     );
+  },
+});
+
+/** One slow fall that stays above the median pitch, like a word read from a list. */
+export const recited = (script: Script): Script => ({
+  ...script,
+  retune(pitch, starts) {
+    const middle = medianPitch(pitch);
+    const [from, to] = [starts[0], starts[starts.length - 2]].map((frame) => 2 * frame);
+    const fallen = (step: number) => clamp((step - from) / (to - from), 0, 1);
+    pitch.set(
+      pitch.map((hertz, step) => (isVoiced(hertz) ? middle * (1.3 - 0.27 * fallen(step)) : hertz))
+    );
+  },
+});
+
+/** Gives every phoneme the same time, so that none is swallowed and none drawn out into two. */
+export const evened = (script: Script): Script => ({
+  ...script,
+  retime(frames) {
+    const lengths = Array.from(script.phonemes.slice(0, -2), (symbol) =>
+      MARK.test(symbol) ? 2 : 3
+    );
+    frames.set([...lengths, LEAST_LAST_PHONEME]);
   },
 });
 

@@ -1,8 +1,9 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { z } from "zod";
+import * as v from "valibot";
 
+import { integer } from "../../therapy/schemas";
 import type { Language } from "../../therapy/vocabulary";
 import { ASSETS, CACHE, writeWhole } from "./paths";
 
@@ -12,14 +13,14 @@ export const packFile = (language: Language) => path.join(ASSETS, `${language}.j
 export const audioPackFile = (name: string) => path.join(ASSETS, "audio", `${name}.clips`);
 
 /** Only the parts that the studio reuses, so that a pack from before a schema change still reads. */
-const packedSchema = z.object({
-  words: z.array(z.object({ image: z.string() })),
-  clips: z.record(z.string(), z.tuple([z.string(), z.int(), z.int()])),
+const packedSchema = v.object({
+  words: v.array(v.object({ image: v.string() })),
+  clips: v.record(v.string(), v.strictTuple([v.string(), integer, integer])),
 });
 
-export const readPacked = (language: Language): z.infer<typeof packedSchema> =>
+export const readPacked = (language: Language): v.InferOutput<typeof packedSchema> =>
   existsSync(packFile(language))
-    ? packedSchema.parse(JSON.parse(readFileSync(packFile(language), "utf8")))
+    ? v.parse(packedSchema, JSON.parse(readFileSync(packFile(language), "utf8")))
     : { words: [], clips: {} };
 
 /** Fills the cache from the committed packs, so that a new machine makes only what changed. */

@@ -1,15 +1,26 @@
 import type { Voice } from "../../content/bank";
 import type { Line } from "../../content/lines";
-import type { Speak } from "./kokoro";
+import type { Script, Speak } from "./kokoro";
 import { CUTS } from "./sounds";
-import { finished, followed, lifted, say, unfinished } from "./speech";
+import { evened, finished, followed, lifted, recited, say, unfinished } from "./speech";
+
+type Take = (phonemes: string, voice: Voice) => Script;
+
+const unstressed = (phonemes: string) => phonemes.replace(/[ˈˌ]/g, "");
 
 /** The ways to say a line. The listening check tries the later ones when the first is misheard. */
-export const TAKES = [
-  { pace: 1, ending: "plain" },
-  { pace: 0.8, ending: "followed" },
-  { pace: 1.1, ending: "lifted" },
-] as const;
+export const TAKES: Take[] = [
+  (phonemes, { speed, tail }) => finished(phonemes, speed, tail),
+  (phonemes, { speed, carrier }) => followed(phonemes, speed * 0.8, carrier.sequel),
+  (phonemes, { speed, tail }) => lifted(finished(phonemes, speed * 1.1, tail)),
+  (phonemes, { speed }) => recited(evened(finished(phonemes, speed, 0))),
+  (phonemes, { speed, tail }) => finished(unstressed(phonemes), speed, tail),
+  (phonemes, { speed, tail }) => recited(finished(phonemes, speed, tail)),
+  (phonemes, { speed }) => evened(finished(unstressed(phonemes), speed, 0)),
+];
+
+/** The takes after these suit only a single word. */
+export const SENTENCE_TAKES = 3;
 
 export interface Order extends Pick<Line, "kind" | "keep"> {
   voice: Voice;
@@ -20,15 +31,9 @@ export interface Order extends Pick<Line, "kind" | "keep"> {
 }
 
 export async function perform(speak: Speak, { voice, kind, keep, phonemes, take }: Order) {
-  const { pace, ending } = TAKES[take];
-  const speed = voice.speed * pace;
-  const plain = finished(phonemes, speed, voice.tail);
-  const script = {
-    plain,
-    lifted: lifted(plain),
-    followed: followed(phonemes, speed, voice.carrier.sequel),
-    leadIn: unfinished(phonemes, speed, voice.carrier.sequel),
-  }[kind === "leadIn" ? kind : ending];
+  const whole = TAKES[take](phonemes, voice);
+  const script =
+    kind === "leadIn" ? unfinished(phonemes, whole.speed, voice.carrier.sequel) : whole;
   const speech = await say(speak, script, voice.carrier);
   return keep ? CUTS[keep](speech) : speech.samples;
 }

@@ -1,14 +1,15 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { z } from "zod";
+import * as v from "valibot";
 
 import { digest } from "../../content/lines";
+import { integer } from "../../therapy/schemas";
 import { CACHE, writeWhole } from "./paths";
 import { clipFile } from "./store";
 
-const verdictSchema = z.object({ missed: z.array(z.string()), rounds: z.int() });
-type Verdict = z.infer<typeof verdictSchema>;
+const verdictSchema = v.object({ missed: v.array(v.string()), rounds: integer });
+type Verdict = v.InferOutput<typeof verdictSchema>;
 
 /** A verdict is filed under the clip's bytes, so a clip that is made again is heard again. */
 export function openVerdicts(check: string) {
@@ -18,7 +19,7 @@ export function openVerdicts(check: string) {
     read(key: string): Verdict | undefined {
       const file = fileOf(key);
       return existsSync(file)
-        ? verdictSchema.parse(JSON.parse(readFileSync(file, "utf8")))
+        ? v.parse(verdictSchema, JSON.parse(readFileSync(file, "utf8")))
         : undefined;
     },
     write: (key: string, verdict: Verdict) => writeWhole(fileOf(key), JSON.stringify(verdict)),

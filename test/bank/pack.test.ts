@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { isEqual, memoize, xor } from "es-toolkit";
+import * as v from "valibot";
 
 import { clipKey } from "../../content/lines";
 import { type KeyOf, questionRecords, wordRecord } from "../../content/records";
@@ -15,7 +16,7 @@ const ASSETS = path.join(__dirname, "../../assets/content");
 const read = memoize((file: string) => readFileSync(path.join(ASSETS, file)));
 
 const builtAndWritten = memoize((language: Language) => {
-  const pack = contentPackSchema.parse(JSON.parse(read(`${language}.json`).toString()));
+  const pack = v.parse(contentPackSchema, JSON.parse(read(`${language}.json`).toString()));
   const bank = bankOf(language);
   const written = new Map<string, string>();
   const keyOf: KeyOf = (line) => {

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
 import { expect, test, wordOf } from "./support/app";
-import { planFor, seed, storedReports } from "./support/stored";
+import { planFor, readStored, seed, storedReports } from "./support/stored";
 
 const apple = wordOf("n_apple");
 
@@ -133,6 +133,37 @@ test("Setup follows Settings until it is changed, and remembers", async ({ app }
   await app.tap("My words");
   await expect(app.text("No words match these settings")).toBeVisible();
   await expect(app.control("Start")).toBeDisabled();
+});
+
+test("nothing begins behind Setup, and Start begins the session as it was last set up", async ({
+  app,
+  page,
+}) => {
+  await practiceApple({ app, page }, { cueSequence: [3] }, { autoCueSeconds: 3 });
+  await app.tap("Correct", "Next");
+  await app.rest();
+  await app.open("/setup/practice");
+  const paused = await readStored(page);
+  await page.waitForTimeout(4000);
+  expect(await app.heard()).toEqual([]);
+  expect(await readStored(page)).toEqual(paused);
+  await expect(app.part("picture")).toHaveCount(0);
+
+  const waitedUntil = new Date().toISOString();
+  await app.tap("Self-scoring", "Start");
+  await expect(app.control("Show answer")).toBeVisible();
+  await expect(page).toHaveURL("/session/practice");
+  await app.tap("Next", "End");
+  await expect
+    .poll(async () =>
+      (await storedReports(page))
+        .map(({ status, startedAt }) => [status, startedAt > waitedUntil])
+        .toSorted()
+    )
+    .toEqual([
+      ["abandoned", false],
+      ["complete", true],
+    ]);
 });
 
 test("a missing picture shows a placeholder, and missing audio its text", async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import { sum } from "es-toolkit";
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { anyAttempt, cue, makeSession, NEXT, playAttempts, score } from "../../test/fakes/therapy";
 import { reportOf } from "../report";
@@ -127,7 +128,7 @@ describe("a report", () => {
         expect(session.trials.map((trial) => trial.highestCue)).toEqual(
           session.trials.map((trial) => Math.max(0, ...trial.cuesUsed))
         );
-        expect(sessionSchema.parse(JSON.parse(JSON.stringify(session)))).toEqual(session);
+        expect(v.parse(sessionSchema, JSON.parse(JSON.stringify(session)))).toEqual(session);
       })
     );
   });

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { makeWord } from "../../test/fakes/therapy";
 import { nameSchema } from "../client";
@@ -13,7 +14,7 @@ const customized = (changes) => customize(couch, toCustomization(couch, { ...for
 
 describe("customizing a built-in word", () => {
   it("stores nothing when nothing changed", () => {
-    expect(toCustomization(couch, wordFormSchema(false).parse(form))).toBeUndefined();
+    expect(toCustomization(couch, v.parse(wordFormSchema(false), form))).toBeUndefined();
   });
 
   it("drops the audio of changed text, and keeps the rest", () => {
@@ -68,17 +69,17 @@ describe("customizing a built-in word", () => {
 
 describe("a new word", () => {
   const check = (changes) =>
-    wordFormSchema(true).safeParse({
+    v.safeParse(wordFormSchema(true), {
       ...blankForm(null, "en"),
       photo: "a.jpg",
       text: "Rex",
       ...changes,
     });
   const problems = (changes) =>
-    check(changes).error?.issues.map(({ path, message }) => `${path.join(".")} ${message}`);
+    check(changes).issues?.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
 
   it("needs only a photo and a word, which gives levels 5 and 6", () => {
-    const word = fromCustom(check({ text: "  our   Rex " }).data);
+    const word = fromCustom(check({ text: "  our   Rex " }).output);
     expect(word.cues).toEqual([
       { level: 5, text: "our Rex" },
       { level: 6, text: "our Rex" },
@@ -87,8 +88,8 @@ describe("a new word", () => {
   });
 
   it("joins Describe with its first prompt, unless it is a verb", () => {
-    expect(check({ answers: { color: "tan" } }).data.parts).toContain("describe");
-    expect(check({ answers: { color: "tan" }, type: "verb" }).data.parts).toEqual(["flashcards"]);
+    expect(check({ answers: { color: "tan" } }).output.parts).toContain("describe");
+    expect(check({ answers: { color: "tan" }, type: "verb" }).output.parts).toEqual(["flashcards"]);
   });
 
   it("names each field that is wrong", () => {
@@ -103,8 +104,8 @@ describe("a new word", () => {
 });
 
 it("counts a name's characters as people see them", () => {
-  expect(nameSchema.safeParse("👩‍👩‍👧".repeat(40)).success).toBe(true);
-  expect(nameSchema.safeParse("李".repeat(41)).success).toBe(false);
+  expect(v.safeParse(nameSchema, "👩‍👩‍👧".repeat(40)).success).toBe(true);
+  expect(v.safeParse(nameSchema, "李".repeat(41)).success).toBe(false);
 });
 
 it("searches without regard to case, accents or spaces, best match first", () => {
