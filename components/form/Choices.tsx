@@ -5,6 +5,7 @@ import { TARGET, type Theme } from "../../constants/theme";
 import { Grid } from "../layout";
 import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
+import { CornerMark } from "../tile";
 
 export interface Option<Value> {
   value: Value;
@@ -24,11 +25,7 @@ function PlainChoice({ icon, ...tap }: TapProps & { icon?: IconName }) {
       <Text variant={icon ? "label" : "largeLabel"} tone={tone} centered>
         {tap.label}
       </Text>
-      {tap.checked && (
-        <Tick>
-          <Icon name="checked" tone="accent" size={20} />
-        </Tick>
-      )}
+      {tap.checked && <CornerMark icon="check" />}
     </Chip>
   );
 }
@@ -67,12 +64,4 @@ const Chip = styled(Tap)`
   border-radius: 12px;
   min-height: ${({ theme }) => choiceHeight(theme.layout)}px;
   background-color: ${({ theme, checked }) => (checked ? theme.colors.wash : theme.colors.card)};
-`;
-
-const Tick = styled.View`
-  position: absolute;
-  top: -5px;
-  right: -5px;
-  border-radius: 10px;
-  background-color: ${({ theme }) => theme.colors.card};
 `;

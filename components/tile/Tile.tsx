@@ -5,6 +5,7 @@ import { TARGET, type Tone } from "../../constants/theme";
 import { useTexts } from "../../contexts/texts";
 import { steady, Tap, type TapProps } from "../tap";
 import { Icon, Text } from "../text";
+import { CornerMark } from "./CornerMark";
 
 export type TileState = "waiting" | "suggested" | "playing" | "current" | "used";
 
@@ -57,11 +58,7 @@ function PlainTile({ icon, state, round = false, height, label, ...tap }: Props)
       <Text variant={isTablet ? "largeLabel" : "label"} tone={ink} centered>
         {label}
       </Text>
-      {mark && (
-        <Mark $tone={state === "used" ? "soft" : "accent"}>
-          <Icon name={mark} tone="card" size={16} />
-        </Mark>
-      )}
+      {mark && <CornerMark icon={mark} tone={state === "used" ? "soft" : "accent"} />}
     </Key>
   );
 }
@@ -77,14 +74,4 @@ const Key = styled(Tap)<{ $state: TileState; $round: boolean; $height: number; $
   border-bottom-width: ${({ $state }) => ($state === "used" ? 1 : 4)}px;
   border-radius: ${({ $round }) => ($round ? 999 : 14)}px;
   background-color: ${({ theme, $state, $round }) => theme.colors[$round && $state === "waiting" ? "wash" : LOOKS[$state].fill]};
-`;
-
-const Mark = styled.View<{ $tone: Tone }>`
-  position: absolute;
-  top: -3px;
-  right: -3px;
-  padding: 1px;
-  border: 2px solid ${({ theme }) => theme.colors.card};
-  border-radius: 12px;
-  background-color: ${({ theme, $tone }) => theme.colors[$tone]};
 `;

@@ -1,1 +1,2 @@
+export { CornerMark } from "./CornerMark";
 export { promptState, Tile, type TileState } from "./Tile";
