@@ -3,13 +3,12 @@ import { router } from "expo-router";
 import styled, { useTheme } from "styled-components/native";
 
 import { Button } from "../components/button";
-import { PartTile, Shortcuts } from "../components/home";
+import { PartTile, Shortcuts, useHeadStart } from "../components/home";
 import { Fill, Row } from "../components/layout";
 import { Page } from "../components/screen";
 import { Text } from "../components/text";
 import { useTexts } from "../contexts/texts";
 import { useClientName, useHistory } from "../hooks/useClient";
-import { useHeadStart } from "../hooks/useHeadStart";
 import { useAppSelector } from "../hooks/useStore";
 import { selectActiveClientId } from "../store/selectors";
 import { PARTS } from "../therapy/vocabulary";

@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { getLocales } from "expo-localization";
 
 import { firstSpoken } from "../therapy/vocabulary";
@@ -5,6 +6,6 @@ import { loadContent } from "./content";
 import type { Languages } from "./devices";
 
 export const bundledLanguages: Languages = {
-  preferred: () => firstSpoken(getLocales().map(({ languageCode }) => languageCode)),
+  preferred: once(() => firstSpoken(getLocales().map(({ languageCode }) => languageCode))),
   load: loadContent,
 };

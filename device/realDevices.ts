@@ -25,6 +25,8 @@ export function createRealDevices(): Devices {
       claim: claimBrowserStorage,
     };
   }
+  // Hermes has no Intl.PluralRules.
+  require("intl-pluralrules");
   return {
     storage: AsyncStorage,
     files: phoneFiles,

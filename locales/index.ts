@@ -1,6 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import "intl-pluralrules";
-
 import { mapValues, memoize } from "es-toolkit";
 import { createInstance } from "i18next";
 

@@ -1,5 +1,6 @@
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import styled, { useTheme } from "styled-components/native";
 
 import { useTexts } from "../../contexts/texts";
@@ -27,7 +28,8 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
       selectListSize(state, clientId) > 0 &&
       selectPool(state, clientId, "practice", setup).length > 0
   );
-  const paused = useAppSelector((state) => selectActiveSession(state)?.part);
+  // A session that starts here need not wait for its Resume button to be drawn.
+  const paused = useDeferredValue(useAppSelector((state) => selectActiveSession(state)?.part));
   const draftId = useAppSelector((state) => selectUnfinishedWord(state, clientId));
 
   async function startList(): Promise<void> {

@@ -1,2 +1,3 @@
 export { PartTile } from "./PartTile";
 export { Shortcuts } from "./Shortcuts";
+export { useHeadStart } from "./useHeadStart";

@@ -1,21 +1,26 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
 import { useEffect } from "react";
-import { Modal, ScrollView, TextInput } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { Svg } from "react-native-svg";
 
-import { pictures } from "../assets/content/pictures";
-import { i18n } from "../locales";
+import { pictures } from "../../assets/content/pictures";
+import { useAppStore } from "../../hooks/useStore";
+import { i18n } from "../../locales";
 import {
   selectActiveClientId,
   selectListings,
   selectPool,
   selectSetup,
   selectWordsById,
-} from "../store/selectors";
-import type { State } from "../store/state";
-import { useAppStore } from "./useStore";
+} from "../../store/selectors";
+import type { State } from "../../store/state";
+import { Bar } from "../charts";
+import { Dialog } from "../dialog";
+import { Field } from "../form";
+import { Practice } from "../practice";
+import { Screen, ScrollScreen } from "../screen";
+import { TherapyFrame, TopBar } from "../session";
 
 const PAUSE = 30;
 
@@ -28,8 +33,9 @@ function selectPracticePool(state: State) {
 const CHORES: ((state: State) => unknown)[] = [
   selectWordsById,
   selectPracticePool,
+  () => [Screen, Practice, TherapyFrame, TopBar, Bar],
   () => [pictures, Image],
-  () => [ScrollView, Modal, TextInput],
+  () => [ScrollScreen, Dialog, Field],
   selectListings,
   () => [LegendList, Svg],
   () => i18n.t("dates.moment", { date: new Date() }),
