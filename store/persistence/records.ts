@@ -1,4 +1,4 @@
-import { noop, union } from "es-toolkit";
+import { escapeRegExp, noop, union } from "es-toolkit";
 import type { GenericSchema } from "valibot";
 
 import type { Devices } from "../../device/devices";
@@ -30,13 +30,20 @@ export type Stores = Pick<Devices, "storage" | "files">;
 
 const PREFIX = "sayable.";
 const SETTINGS_KEY = `${PREFIX}settings`;
+const RECORD_KEY = new RegExp(
+  `^${escapeRegExp(PREFIX)}(${Object.keys(SCHEMAS).join("|")})(?:$|\\.([^.]*))`
+);
 const MIRROR_FOLDER = "records";
 export const DAMAGED_FOLDER = "damaged";
 
 export const recordKey = (slice: string, id: string): string => `${PREFIX}${slice}.${id}`;
 const mirrorPath = (key: string): string => `${MIRROR_FOLDER}/${key}`;
-export const isRecordKey = (key: string): boolean =>
-  key.startsWith(PREFIX) && key.split(".")[1] in SCHEMAS;
+export const isRecordKey = (key: string): boolean => RECORD_KEY.test(key);
+
+function placeOf(key: string): { slice: string; id: string } {
+  const [, slice, id] = RECORD_KEY.exec(key) ?? [];
+  return { slice, id };
+}
 
 /** Neither copy of these records can be understood. */
 export class DamagedRecordsError extends Error {
@@ -89,27 +96,37 @@ export async function peekLanguage({ storage }: Stores): Promise<Language | unde
   return decode(settingsSchema, text)?.language;
 }
 
+/** Each record in the key-value store. A damaged one is undefined. */
+async function readStored(storage: Stores["storage"]): Promise<Map<string, unknown>> {
+  const texts = await storage.multiGet((await storage.getAllKeys()).filter(isRecordKey));
+  return new Map(texts.map(([key, text]) => [key, decode(SCHEMAS[placeOf(key).slice], text)]));
+}
+
 /** Reads everything or rejects, and writes nothing. `lone` records have one good copy, not two. */
 export async function readRecords({ storage, files }: Stores) {
-  const [allKeys, mirroredKeys] = await Promise.all([
-    storage.getAllKeys(),
+  const [mirroredKeys, values] = await Promise.all([
     files.list(MIRROR_FOLDER),
+    readStored(storage),
   ]);
-  const texts = new Map(await storage.multiGet(allKeys.filter(isRecordKey)));
-  const mirrored = new Set(mirroredKeys);
+  const mirrored = new Set(mirroredKeys.filter(isRecordKey));
   const slices: Slices = {};
   const lone = new Map<string, unknown>();
   const damaged: string[] = [];
-  for (const key of union(allKeys, mirroredKeys).filter(isRecordKey)) {
-    const [, slice, id] = key.split(".");
-    const stored = decode(SCHEMAS[slice], texts.get(key));
+  for (const key of new Set([...values.keys(), ...mirrored])) {
+    const { slice, id } = placeOf(key);
+    const stored = values.get(key);
     const value = stored ?? decode(SCHEMAS[slice], await files.read(mirrorPath(key)));
     if (!value) {
       damaged.push(key);
     } else if (!stored || !mirrored.has(key)) {
       lone.set(key, value);
     }
-    Object.assign((slices[slice] ??= {}), key === SETTINGS_KEY ? value : { [id]: value });
+    const entries = (slices[slice] ??= {});
+    if (key === SETTINGS_KEY) {
+      Object.assign(entries, value);
+    } else {
+      entries[id] = value;
+    }
   }
   if (damaged.length > 0) {
     throw new DamagedRecordsError(damaged);
