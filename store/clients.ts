@@ -16,7 +16,10 @@ export const clients = createSlice({
       },
     },
     clientRenamed(state, { payload }: PayloadAction<Pick<Client, "id" | "name">>) {
-      state[payload.id].name = payload.name;
+      // A deleted client is listed until their files are gone, which may be in mid-rename.
+      if (payload.id in state) {
+        state[payload.id].name = payload.name;
+      }
     },
     clientRemoved(state, { payload }: PayloadAction<string>) {
       delete state[payload];

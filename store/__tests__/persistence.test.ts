@@ -169,6 +169,13 @@ describe("deleting", () => {
     expect(snapshot(stores)).not.toContain(id);
   });
 
+  it("a client is not undone by a new name that was being typed meanwhile", async () => {
+    const { app, id } = await clinic();
+    await app.act(deleteClient(id, false));
+    await app.act(clientRenamed({ id, name: "Zoe" }));
+    expect(app.state().clients).toEqual({});
+  });
+
   it("a client can keep their words, switched off", async () => {
     const { app, id, wordId } = await clinic();
     await app.act(deleteClient(id, true));
