@@ -37,7 +37,7 @@ export function Overview({ progress }: { progress: Progress }) {
                     {progress[figure]}
                   </Text>
                   <Text variant="label" tone="soft" centered>
-                    {t(`progress.${figure}`)}
+                    {t(`progress.${figure}`, { count: progress[figure] })}
                   </Text>
                 </Figure>
               ))}
