@@ -124,10 +124,10 @@ export const beginPlanned =
     }
   };
 
-export const beginSession =
-  (part: SetupPart, setup: Setup): Thunk<Promise<void>> =>
+export const beginPractice =
+  (setup: Setup): Thunk<Promise<void>> =>
   async (dispatch) =>
-    dispatch(beginPlanned(await dispatch(planDraw(part, setup))));
+    dispatch(beginPlanned(await dispatch(planDraw("practice", setup))));
 
 export const switchDeck =
   (session: Session): Thunk =>

@@ -12,7 +12,7 @@ import {
   selectPool,
   selectUnfinishedWord,
 } from "../../store/selectors";
-import { beginSession } from "../../store/sessionActions";
+import { beginPractice } from "../../store/sessionActions";
 import type { ClientId } from "../../therapy/client";
 import { Button } from "../button";
 import { Row } from "../layout";
@@ -33,7 +33,7 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
   const draftId = useAppSelector((state) => selectUnfinishedWord(state, clientId));
 
   async function startList(): Promise<void> {
-    await dispatch(beginSession("practice", setup));
+    await dispatch(beginPractice(setup));
     router.push("/session/practice");
   }
 

@@ -14,7 +14,7 @@ import {
   selectUnfinishedWord,
   selectWordsById,
 } from "../selectors";
-import { beginSession, endActiveSession, takeSteps } from "../sessionActions";
+import { beginPractice, endActiveSession, takeSteps } from "../sessionActions";
 import { wordsSwitched } from "../settings";
 import { changeDraft, restoreWord, saveWord } from "../wordActions";
 import { draftIdOf } from "../words";
@@ -84,11 +84,11 @@ it("drops a switch that is no longer wanted once its words have loaded", async (
 });
 
 it("files an open session, and keeps each language's progress apart", async () => {
-  await app.act(beginSession("practice", SETUP));
+  await app.act(beginPractice(SETUP));
   await app.act(takeSteps(score("correct"), NEXT));
   await app.act(switchLanguage("es"));
   expect(selectActiveSession(app.state())).toBeUndefined();
-  await app.act(beginSession("practice", SETUP));
+  await app.act(beginPractice(SETUP));
   await app.act(takeSteps(score("incorrect")));
   await app.act(endActiveSession("complete"));
 

@@ -12,7 +12,7 @@ import { deleteReport, loadHistory, loadReport, moveReport, retryWrites } from "
 import { selectActiveSession } from "../selectors";
 import {
   beginPlanned,
-  beginSession,
+  beginPractice,
   endActiveSession,
   planPart,
   takeSteps,
@@ -71,7 +71,7 @@ describe("opening", () => {
 
   it("keeps interrupted practice to resume, and files an interrupted test as incomplete", async () => {
     const { stores, app, id } = await clinic();
-    await app.act(beginSession("practice", DEFAULT_SETUPS.practice));
+    await app.act(beginPractice(DEFAULT_SETUPS.practice));
     await app.act(takeSteps(score("correct"), NEXT));
     expect(selectActiveSession((await launch(stores)).state()).position).toBe(1);
 
@@ -119,7 +119,7 @@ describe("a failed write", () => {
 it("loses and repeats no trial, at whichever step of filing a session the app is killed", async () => {
   for (let lastStep = 0, wasKilled = true; wasKilled; lastStep++) {
     const { stores, app, id } = await clinic();
-    await app.act(beginSession("practice", DEFAULT_SETUPS.practice));
+    await app.act(beginPractice(DEFAULT_SETUPS.practice));
     await app.act(takeSteps(score("correct"), NEXT, score("incorrect")));
     wasKilled = await killAfter(lastStep, stores, () => app.act(endActiveSession("complete")));
 
@@ -159,7 +159,7 @@ it("moves a report, with what it says of each word, and deletes it", async () =>
 describe("deleting", () => {
   it("a client leaves nothing of theirs", async () => {
     const { stores, app, id } = await clinic();
-    await app.act(beginSession("practice", DEFAULT_SETUPS.practice));
+    await app.act(beginPractice(DEFAULT_SETUPS.practice));
     stores.contents.set(`damaged/1-sayable.plans.${id}`, "{half");
     await app.act(deleteClient(id, false));
     expect([...stores.values.keys(), ...stores.contents.keys()]).toEqual([

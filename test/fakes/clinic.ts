@@ -1,7 +1,7 @@
 import { activateClient } from "../../store/clientActions";
 import { clientAdded } from "../../store/clients";
 import { wordListToggled } from "../../store/plans";
-import { beginSession, endActiveSession, takeSteps } from "../../store/sessionActions";
+import { beginPractice, endActiveSession, takeSteps } from "../../store/sessionActions";
 import { saveWord, storePhoto } from "../../store/wordActions";
 import { DEFAULT_SETUPS } from "../../therapy/setup";
 import { blankForm } from "../../therapy/wordForm";
@@ -19,7 +19,7 @@ export const failing =
   };
 
 export async function practice(app) {
-  await app.act(beginSession("practice", { ...DEFAULT_SETUPS.practice, order: "fixed" }));
+  await app.act(beginPractice({ ...DEFAULT_SETUPS.practice, order: "fixed" }));
   await app.act(takeSteps(cue(3), score("correct"), NEXT));
   await app.act(endActiveSession("complete"));
   return app.state().runtime.lastEnded;
