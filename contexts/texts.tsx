@@ -1,11 +1,18 @@
 import { memoize } from "es-toolkit";
-import type { TFunction } from "i18next";
+import type { ParseKeys, TFunction, TOptions } from "i18next";
 import { createContext, type ReactNode, use, useSyncExternalStore } from "react";
 
 import { i18n } from "../locales";
 
 const LanguageContext = createContext("en");
-const textsIn = memoize((language: string) => i18n.getFixedT(language));
+
+/** A text with nothing to fill in is looked up once. */
+const textsIn = memoize((language: string) => {
+  const t = i18n.getFixedT(language);
+  const plain = memoize((key: ParseKeys) => t(key));
+  return ((key: ParseKeys, values?: TOptions) =>
+    values ? t(key, values) : plain(key)) as TFunction;
+});
 
 function subscribe(onChange: () => void): () => void {
   i18n.on("languageChanged", onChange);

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useNavigation } from "expo-router";
+import { Redirect, router, useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
 import { useDeferredValue, useEffect, useState } from "react";
 
 import { Describe } from "../../components/describe";
@@ -42,11 +42,20 @@ function Stages({ part, opensOnSetup }: { part: Part; opensOnSetup: boolean }) {
     }
   }, [opensOnSetup, hasSetup, setParams]);
 
+  // A Redirect would paint an empty screen first.
+  const hasEnded = opened && opened.id !== active?.id;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (hasEnded && isFocused) {
+      router.replace(reportHref("summary", opened.id, opened.clientId));
+    }
+  }, [hasEnded, isFocused, opened]);
+
   if (!opened && !opensOnSetup) {
     return <Redirect href="/" />;
   }
-  if (opened && opened.id !== active?.id) {
-    return <Redirect href={reportHref("summary", opened.id, opened.clientId)} />;
+  if (hasEnded) {
+    return null;
   }
   const session = opened ? active : planned;
   return (

@@ -1,5 +1,5 @@
 import { Checkbox } from "expo-checkbox";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import styled, { css, useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
@@ -81,6 +81,7 @@ interface FoldProps extends RowText {
 
 export function Fold({ pinned = false, children, ...text }: FoldProps) {
   const [isOpen, setOpen] = useState(false);
+  const wasOpen = useDeferredValue(isOpen);
   if (pinned && !isOpen) {
     setOpen(true);
   }
@@ -90,7 +91,7 @@ export function Fold({ pinned = false, children, ...text }: FoldProps) {
         <RowLabel {...text} />
         <Icon name={isOpen ? "fold" : "unfold"} tone="soft" />
       </TapRow>
-      {isOpen && <Inset>{children}</Inset>}
+      {isOpen && wasOpen && <Inset>{children}</Inset>}
     </>
   );
 }

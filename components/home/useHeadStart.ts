@@ -1,6 +1,7 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
 import { useEffect } from "react";
+import { Modal } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { Svg } from "react-native-svg";
 
@@ -19,6 +20,7 @@ import { Bar } from "../charts";
 import { Dialog } from "../dialog";
 import { Field } from "../form";
 import { Practice } from "../practice";
+import { ReportScreen } from "../report";
 import { Screen, ScrollScreen } from "../screen";
 import { TherapyFrame, TopBar } from "../session";
 
@@ -39,6 +41,7 @@ const CHORES: ((state: State) => unknown)[] = [
   selectListings,
   () => [LegendList, Svg],
   () => i18n.t("dates.moment", { date: new Date() }),
+  () => [ReportScreen, Modal],
   () => Dropdown,
 ];
 

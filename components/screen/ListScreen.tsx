@@ -1,14 +1,11 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { useIsFocused } from "expo-router";
 import {
   type ReactElement,
   type ReactNode,
   type RefObject,
-  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
-  useState,
 } from "react";
 import { Platform } from "react-native";
 import styled from "styled-components/native";
@@ -38,13 +35,9 @@ export function ListScreen<Item extends Listed>(props: Props<Item>) {
   const paging = usePaging(
     (offset, animated) => void listRef.current?.scrollToOffset({ offset, animated })
   );
-  // A browser gives a covered screen no size, and the list would add rows for ever to fill it.
-  const isLaidOut = useIsFocused() || Platform.OS !== "web";
-  // As when it first opened, the rows follow a frame behind the title.
-  const wasLaidOut = useDeferredValue(isLaidOut);
   return (
     <Screen isDockFirst paging={paging} {...props}>
-      {isLaidOut && wasLaidOut && <List listRef={listRef} paging={paging} {...props} />}
+      <List listRef={listRef} paging={paging} {...props} />
     </Screen>
   );
 }
@@ -59,7 +52,6 @@ function List<Item extends Listed>({
   header,
   empty,
 }: Props<Item> & { listRef: RefObject<LegendListRef | null>; paging: Paging }) {
-  const [startOffset] = useState(paging.lastOffset);
   const margin = useMargin();
   const measureContent = useEffectEvent(() =>
     paging.measure({ content: listRef.current?.getState().contentLength ?? 0 })
@@ -75,7 +67,6 @@ function List<Item extends Listed>({
   return (
     <LegendList
       ref={listRef}
-      initialScrollOffset={startOffset}
       tabIndex={0}
       data={items}
       extraData={renderItem}

@@ -24,7 +24,6 @@ export function usePaging(scrollTo: (offset: number, animated: boolean) => void)
     canGoUp,
     canGoDown,
     measure,
-    lastOffset: (): number => extent.current.offset,
     turn(direction: -1 | 1): void {
       const { offset, window, content } = extent.current;
       // Pages overlap by a control's height, so each control is whole on at least one of them.
@@ -33,7 +32,6 @@ export function usePaging(scrollTo: (offset: number, animated: boolean) => void)
     },
     scrollProps: {
       scrollEventThrottle: 32,
-
       onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
         measure({ window: nativeEvent.layout.height }),
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

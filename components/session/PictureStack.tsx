@@ -1,5 +1,5 @@
-import { uniqBy } from "es-toolkit";
-import type { ComponentProps } from "react";
+import { compact, uniqBy } from "es-toolkit";
+import { type ComponentProps, useDeferredValue } from "react";
 import styled from "styled-components/native";
 
 import type { Word } from "../../therapy/word";
@@ -12,8 +12,9 @@ interface Props extends Pick<ComponentProps<typeof Picture>, "size"> {
 }
 
 /** Shows the first word's picture. The next lies unseen behind it, already loaded. */
-export function PictureStack({ words, size, coverOf }: Props) {
-  return uniqBy(words, ({ id }) => id).map((word, index) => (
+export function PictureStack({ words: [shown, next], size, coverOf }: Props) {
+  const behind = useDeferredValue(next);
+  return uniqBy(compact([shown, behind]), ({ id }) => id).map((word, index) => (
     <Layer
       key={word.id}
       $isShown={index === 0}

@@ -1,5 +1,6 @@
 import { isEqual, range, xor } from "es-toolkit";
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 
 import { useTexts } from "../../contexts/texts";
 import { wordListHref } from "../../hooks/navigation";
@@ -40,7 +41,8 @@ export function WordChoices({ part, clientId, setup, onChange }: Props) {
   const t = useTexts();
   const { source, categories, types, syllableMin, syllableMax } = setup;
   const count = useAppSelector((state) => selectListSize(state, clientId));
-  const isFiltered = source !== "list";
+  // The source is ticked at once, and the rows that depend on it follow.
+  const isFiltered = useDeferredValue(source !== "list");
   const hasTypes = isFiltered && part === "flashcards";
   const isVerbsOnly = isEqual(types, VERBS_ONLY.types);
   const syllables = range(1, OPEN_SYLLABLES + 1).map((value) => ({

@@ -6,6 +6,7 @@ import {
   Platform,
   Pressable,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from "react-native";
 
@@ -28,9 +29,11 @@ export interface TapProps {
 
 const IS_BROWSER = Platform.OS === "web";
 const NEVER = 2 ** 30;
-const BASE: ViewStyle = { minWidth: TARGET, minHeight: TARGET };
-const PRESSED: ViewStyle = { opacity: 0.7, transform: [{ translateY: 2 }] };
-const DISABLED: ViewStyle = { opacity: 0.38 };
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET },
+  pressed: { opacity: 0.7, transform: [{ translateY: 2 }] },
+  disabled: { opacity: 0.38 },
+});
 
 const placeOf = ({ nativeEvent }: Partial<GestureResponderEvent>): Place | undefined =>
   nativeEvent?.pageX ? { x: nativeEvent.pageX, y: nativeEvent.pageY } : undefined;
@@ -111,7 +114,12 @@ export function Tap({
         pressedAt.current = placeOf(event);
       }}
       onPress={release}
-      style={({ pressed }) => [BASE, style, pressed && PRESSED, disabled && DISABLED]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...browserProps}
     >
       {children}

@@ -1,4 +1,6 @@
-import styled from "styled-components/native";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { StyleSheet, Text } from "react-native";
+import { useTheme } from "styled-components/native";
 
 import { GLYPHS, type IconName } from "../../constants/glyphs";
 import type { Tone } from "../../constants/theme";
@@ -9,18 +11,17 @@ interface Props {
   tone?: Tone;
 }
 
+const stylesFor = weakMapMemoize((size: number, color: string) =>
+  StyleSheet.create({
+    glyph: { width: size, fontFamily: "SayableIcons", fontSize: size, lineHeight: size, color },
+  })
+);
+
 export function Icon({ name, size = 26, tone = "text" }: Props) {
+  const { glyph } = stylesFor(size, useTheme().colors[tone]);
   return (
-    <Glyph $size={size} $tone={tone} allowFontScaling={false} selectable={false} aria-hidden>
+    <Text style={glyph} allowFontScaling={false} selectable={false} aria-hidden>
       {String.fromCodePoint(GLYPHS[name])}
-    </Glyph>
+    </Text>
   );
 }
-
-const Glyph = styled.Text<{ $size: number; $tone: Tone }>`
-  width: ${({ $size }) => $size}px;
-  font-family: SayableIcons;
-  font-size: ${({ $size }) => $size}px;
-  line-height: ${({ $size }) => $size}px;
-  color: ${({ theme, $tone }) => theme.colors[$tone]};
-`;

@@ -1,4 +1,5 @@
-import { Text as PlainText, type TextProps } from "react-native";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { Text as PlainText, StyleSheet, type TextProps } from "react-native";
 import { useTheme } from "styled-components/native";
 
 import type { Tone } from "../../constants/theme";
@@ -13,6 +14,21 @@ interface Props extends TextProps {
   boxed?: boolean;
 }
 
+const stylesFor = weakMapMemoize(
+  (variant: TypeVariant, scale: number, color: string, centered: boolean) =>
+    StyleSheet.create({
+      face: {
+        flexShrink: 1,
+        maxWidth: "100%",
+        fontFamily: TYPE[variant].family,
+        fontSize: TYPE[variant].size * scale,
+        lineHeight: TYPE[variant].lineHeight * scale,
+        textAlign: centered ? "center" : "left",
+        color,
+      },
+    })
+);
+
 export function Text({
   variant = "body",
   tone = "text",
@@ -23,18 +39,9 @@ export function Text({
 }: Props) {
   const language = useLanguage();
   const { colors, layout } = useTheme();
-  const { family, size, lineHeight } = TYPE[variant];
   const limit = Math.min(TYPE[variant].mostScale, boxed ? BOXED_SCALE : Infinity);
   const scale = layout.isTight && limit <= BOXED_SCALE ? 1 : Math.min(layout.textScale, limit);
-  const face = {
-    flexShrink: 1,
-    maxWidth: "100%",
-    fontFamily: family,
-    fontSize: size * scale,
-    lineHeight: lineHeight * scale,
-    textAlign: centered ? "center" : "left",
-    color: colors[tone],
-  } as const;
+  const { face } = stylesFor(variant, scale, colors[tone], centered);
   return (
     <PlainText
       accessibilityLanguage={language}

@@ -14,7 +14,8 @@ async function tapAtRandom([state, count]) {
       ...layer.querySelectorAll("button:enabled, [role=radio], [role=checkbox]"),
     ].filter(
       (control) =>
-        control.checkVisibility() && !/^(Email|Camera|Gallery|Download)$/.test(control.ariaLabel)
+        control.checkVisibility({ visibilityProperty: true }) &&
+        !/^(Email|Camera|Gallery|Download)$/.test(control.ariaLabel)
     );
     idle = controls.length > 0 ? 0 : idle + 1;
     if (idle > 200 || document.body.textContent.includes("Something went wrong")) {
