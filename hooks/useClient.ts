@@ -12,6 +12,11 @@ export function useClientName(clientId: ClientId): string {
   return useAppSelector((state) => state.clients[clientId ?? ""]?.name) ?? t("clients.none");
 }
 
+/** For a client that a screen remembers, whose deletion may finish while it is open. */
+export function useUnlessDeleted(clientId: ClientId): ClientId {
+  return useAppSelector((state) => state.clients[clientId ?? ""]?.id ?? null);
+}
+
 /** The client that the route names, or undefined if there is no such client. */
 export function useRouteClient(): ClientId | undefined {
   const { client } = useLocalSearchParams<{ client?: string }>();

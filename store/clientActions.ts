@@ -1,5 +1,5 @@
 import type { ClientId } from "../therapy/client";
-import { clientRemoved } from "./clients";
+import { clientRemoved, deletionKey } from "./clients";
 import { eraseSetAside } from "./persistence/records";
 import { selectActiveSession, selectOwnWordIds } from "./selectors";
 import { endActiveSession } from "./sessionActions";
@@ -21,7 +21,7 @@ export const activateClient =
 export const deleteClient =
   (id: string, keepWords: boolean): Thunk<Promise<void>> =>
   (dispatch, getState, { archive, files, queue }) =>
-    queue.add(`client ${id}`, async () => {
+    queue.add(deletionKey(id), async () => {
       await archive.erase(id);
       await eraseSetAside(files, id);
       const ids = selectOwnWordIds(getState(), id);

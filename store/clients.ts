@@ -3,6 +3,9 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Client } from "../therapy/client";
 import { newId } from "./ids";
 
+/** Names a client's deletion in the write queue. */
+export const deletionKey = (id: string): string => `client ${id}`;
+
 export const clients = createSlice({
   name: "clients",
   initialState: {} as Record<string, Client>,

@@ -1,5 +1,6 @@
 import type { ClientId } from "../therapy/client";
 import type { Session } from "../therapy/session";
+import { deletionKey } from "./clients";
 import { isId } from "./ids";
 import type { Index } from "./persistence/archive";
 import { historyLoaded, lastEndedForgotten } from "./runtime";
@@ -47,7 +48,12 @@ export const moveReport =
   (session: Session, clientId: ClientId): Thunk<Promise<void>> =>
   (dispatch, getState, { archive, queue }) =>
     queue.add(`report ${session.id}`, async () => {
-      if (clientId !== session.clientId && (clientId === null || clientId in getState().clients)) {
+      // A deletion that failed is tried again, and would take this report with it.
+      const isStaying =
+        clientId === null ||
+        (clientId in getState().clients &&
+          !queue.hasFailed((key) => key === deletionKey(clientId)));
+      if (isStaying && clientId !== session.clientId) {
         dispatch(historyLoaded({ clientId, index: await archive.add({ ...session, clientId }) }));
         await dispatch(removeReport(session));
       }

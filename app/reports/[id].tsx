@@ -9,12 +9,20 @@ import { useTexts } from "../../contexts/texts";
 import { goBack } from "../../hooks/navigation";
 import { useAppDispatch } from "../../hooks/useStore";
 import { deleteReport, moveReport } from "../../store/reportActions";
+import type { Thunk } from "../../store/state";
 
 export default function SavedReport() {
   const t = useTexts();
   const dispatch = useAppDispatch();
   const [dialog, setDialog] = useState<"move" | "delete">();
   const close = (): void => setDialog(undefined);
+
+  // Staying until the files are written would offer the report to be moved or deleted again.
+  function leaveWith(change: Thunk<Promise<void>>): void {
+    void dispatch(change);
+    goBack();
+  }
+
   return (
     <WithReport>
       {(session) => (
@@ -32,7 +40,7 @@ export default function SavedReport() {
             <ClientChooser
               title={t("reports.move")}
               chosen={session.clientId}
-              onChoose={(clientId) => dispatch(moveReport(session, clientId)).then(goBack)}
+              onChoose={(clientId) => leaveWith(moveReport(session, clientId))}
               onClose={close}
             />
           )}
@@ -40,7 +48,7 @@ export default function SavedReport() {
             <DeleteDialog
               title={t("reports.deleteTitle")}
               body={t("reports.deleteBody")}
-              onDelete={() => dispatch(deleteReport(session)).then(goBack)}
+              onDelete={() => leaveWith(deleteReport(session))}
               onClose={close}
             />
           )}

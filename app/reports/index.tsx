@@ -8,13 +8,15 @@ import { ReportRow, WithHistory } from "../../components/report";
 import { EmptyState, ListScreen } from "../../components/screen";
 import { useTexts } from "../../contexts/texts";
 import { progressHref } from "../../hooks/navigation";
+import { useUnlessDeleted } from "../../hooks/useClient";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId } from "../../store/selectors";
 
 export default function Reports() {
   const t = useTexts();
   // Looking at someone's reports does not make them the active client.
-  const [clientId, setClientId] = useState(useAppSelector(selectActiveClientId));
+  const [chosenId, choose] = useState(useAppSelector(selectActiveClientId));
+  const clientId = useUnlessDeleted(chosenId);
   const progress = {
     icon: "progress" as const,
     label: t("progress.title"),
@@ -29,7 +31,7 @@ export default function Reports() {
           header={
             <>
               <Group>
-                <ClientRow clientId={clientId} onChange={setClientId} />
+                <ClientRow clientId={clientId} onChange={choose} />
               </Group>
               <Problem>{unreadable > 0 && t("reports.unreadable", { count: unreadable })}</Problem>
             </>

@@ -2,7 +2,7 @@ import { range, xor } from "es-toolkit";
 import { useState } from "react";
 
 import { useTexts } from "../../contexts/texts";
-import { useClientName } from "../../hooks/useClient";
+import { useClientName, useUnlessDeleted } from "../../hooks/useClient";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectActiveClientId, selectListings } from "../../store/selectors";
 import { fold, spelling } from "../../therapy/text";
@@ -128,7 +128,8 @@ export function PartsSection({ form, onChange, problemOf }: Editing) {
 export function OwnerSection({ form, onChange }: Editing) {
   const t = useTexts();
   const activeId = useAppSelector(selectActiveClientId);
-  const [clientId] = useState(form.ownerId ?? activeId);
+  const [offeredId] = useState(form.ownerId ?? activeId);
+  const clientId = useUnlessDeleted(offeredId);
   const name = useClientName(clientId);
   return (
     <Section heading={t("editor.owner")}>

@@ -4,7 +4,7 @@ import { NEXT, score } from "../../test/fakes/therapy";
 import { DEFAULT_SETUPS } from "../../therapy/setup";
 import { blankForm } from "../../therapy/wordForm";
 import { deleteClient } from "../clientActions";
-import { clientRenamed } from "../clients";
+import { clientAdded, clientRenamed } from "../clients";
 import { NewerFormatError } from "../persistence/format";
 import { DamagedRecordsError, setAside } from "../persistence/records";
 import { wordListToggled } from "../plans";
@@ -174,6 +174,19 @@ describe("deleting", () => {
     await app.act(deleteClient(id, false));
     await app.act(clientRenamed({ id, name: "Zoe" }));
     expect(app.state().clients).toEqual({});
+  });
+
+  it("a client at the second try takes no report that was sent to them in between", async () => {
+    const { stores, app, id, session } = await clinic();
+    const otherId = (await app.act(clientAdded("Other"))).payload.id;
+    stores.hooks.fault = failing("removeFolder");
+    await app.act(deleteClient(otherId, false));
+    expect(app.state().clients).toHaveProperty([otherId]);
+    await app.act(moveReport(session, otherId));
+    stores.hooks.fault = failing();
+    await app.act(retryWrites());
+    expect(Object.keys(app.state().clients)).toEqual([id]);
+    expect(await app.act(loadReport(id, session.id))).toEqual(session);
   });
 
   it("a client can keep their words, switched off", async () => {
