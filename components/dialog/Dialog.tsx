@@ -1,4 +1,5 @@
 import { inRange } from "es-toolkit";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type LayoutRectangle, Modal, Platform, ScrollView } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
@@ -23,6 +24,10 @@ interface SheetProps {
 
 /** Covers the screen, without leaving it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
+  // A browser's Forward can cover the screen while this is open.
+  if (!useIsFocused()) {
+    return null;
+  }
   // An iOS Modal fails to open while the photo picker is closing, or to close under another.
   if (Platform.OS === "ios") {
     return (

@@ -1,4 +1,5 @@
 import { noop } from "es-toolkit";
+import { useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import styled, { useTheme } from "styled-components/native";
@@ -21,7 +22,7 @@ interface Props<Value> {
 export function Picker<Value extends string | number>(props: Props<Value>) {
   const { isNarrow } = useTheme().layout;
   const [isOpen, setOpen] = useState(false);
-  const wasOpen = useDeferredValue(isOpen);
+  const wasOpen = useDeferredValue(useIsFocused() && isOpen);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
   // VoiceOver reads the open dropdown as one element, so the trigger offers each option too.
   const actions = Object.fromEntries(

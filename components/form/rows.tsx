@@ -91,7 +91,7 @@ export function Fold({ pinned = false, children, ...text }: FoldProps) {
         <RowLabel {...text} />
         <Icon name={isOpen ? "fold" : "unfold"} tone="soft" />
       </TapRow>
-      {isOpen && wasOpen && <Inset>{children}</Inset>}
+      {isOpen && (wasOpen || pinned) && <Inset>{children}</Inset>}
     </>
   );
 }

@@ -32,6 +32,18 @@ test("check 4: cue level recorded", async ({ app, page }) => {
     .toMatchObject([{ trials: [{ cuesUsed: [1, 3], highestCue: 3, outcome: "correct" }] }]);
 });
 
+test("End leads to the summary with no empty frame between", async ({ app, page }) => {
+  await practiceApple({ app, page });
+  await app.tap("Correct");
+  await app.rest();
+  const nextFrame = await app.control("End").evaluate(async (end) => {
+    end.click();
+    await new Promise(requestAnimationFrame);
+    return document.body.innerText;
+  });
+  expect(nextFrame).toContain("Session Summary");
+});
+
 test("check 5: score maths, and then the missed words again", async ({ app }) => {
   await app.open();
   await app.tap("Naming Practice", /^Less/, /^Less/, "Start");

@@ -182,3 +182,17 @@ test("the list keeps its place, and shows the change, after a word is saved", as
   await expect(app.control("Customize apples")).toBeInViewport();
   await expect(app.field("Search words")).not.toBeInViewport();
 });
+
+test("a preview or a picker goes with its screen when the browser's Forward covers that", async ({
+  app,
+  page,
+}) => {
+  for (const opening of [/^Preview /, /^Category:/]) {
+    await app.open();
+    await app.tap("Word Manager", "Add Word", "Back", opening);
+    await expect(page.locator("[aria-modal]")).toBeVisible();
+    await page.goForward();
+    await expect(app.field("Word")).toBeVisible();
+    await expect(page.locator("[aria-modal]")).toBeHidden();
+  }
+});
