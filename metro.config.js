@@ -15,4 +15,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+config.transformerPath = require.resolve("./metro.transformer");
+
 module.exports = config;

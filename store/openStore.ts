@@ -16,6 +16,7 @@ import { createWriteQueue } from "./persistence/writeQueue";
 import { writesSettled } from "./runtime";
 import { selectPhotosInUse } from "./selectors";
 import { recoverSessions } from "./sessionActions";
+import type { Settings } from "./settings";
 import { createReducer, type Services, type State } from "./state";
 import { sweepPhotos } from "./wordActions";
 
@@ -23,7 +24,7 @@ import { sweepPhotos } from "./wordActions";
 export async function openStore(stores: Stores, languages: Languages) {
   const { files } = stores;
   const records = await readRecords(stores);
-  const { language } = { language: languages.preferred(), ...records.slices.settings };
+  const { language = languages.preferred() }: Partial<Settings> = records.slices.settings ?? {};
   const content = await languages.load(language);
 
   const queue = createWriteQueue((hasFailures) => {

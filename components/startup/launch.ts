@@ -27,10 +27,13 @@ async function open(devices: Devices, onLost: () => void) {
   peekLanguage(devices)
     .then((language) => language && devices.languages.load(language))
     .catch(noop);
-  // Until the settings have been read, any trouble is told in the device's language.
-  showIn(devices.languages.preferred());
-  await claimed;
-  const { store } = await openStore(devices, devices.languages);
+  const { store } = await Promise.resolve(claimed)
+    .then(() => openStore(devices, devices.languages))
+    .catch((error: unknown) => {
+      // With the settings unread, the trouble is told in the device's language.
+      showIn(devices.languages.preferred());
+      throw error;
+    });
   const follow = (): void => showIn(store.getState().pack.language);
   follow();
   store.subscribe(follow);
