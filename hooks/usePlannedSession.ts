@@ -1,6 +1,6 @@
 import { isToday } from "date-fns/isToday";
 import { useIsFocused } from "expo-router";
-import { startTransition, useEffect, useRef, useState } from "react";
+import { startTransition, useDeferredValue, useEffect, useRef, useState } from "react";
 import { shallowEqual } from "react-redux";
 import useLatestCallback from "use-latest-callback";
 
@@ -28,15 +28,17 @@ export function usePlannedSession(
   const hasStarted = useRef(false);
   const [plan, setPlan] = useState<{ basis: object; session: Session | undefined }>();
 
+  // On a slow device the session would otherwise be drawn together with the setup's own content.
+  const isPainted = useDeferredValue(true, false);
   useEffect(() => {
-    if (basis) {
+    if (basis && isPainted) {
       const timer = setTimeout(async () => {
         const session = await dispatch(planPart(part));
         startTransition(() => setPlan({ basis, session }));
       }, QUIET);
       return () => clearTimeout(timer);
     }
-  }, [basis, part, dispatch]);
+  }, [basis, isPainted, part, dispatch]);
 
   const start = useLatestCallback(async () => {
     const isFresh = plan?.basis === basis && plan.session && isToday(plan.session.startedAt);
