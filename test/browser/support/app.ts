@@ -34,7 +34,7 @@ function listenIn() {
 }
 
 /** Uses the app as a person does: by the names of its controls, and no faster than the tap gate. */
-function drive(page) {
+export function drive(page) {
   let lastTap = 0;
   const control = (name) => {
     // A tile's name ends with its state.
