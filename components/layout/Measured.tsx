@@ -4,7 +4,7 @@ import styled from "styled-components/native";
 
 import type { Size } from "../../therapy/crop";
 
-/** A browser gives a covered screen no size, which is no reason to draw it again. */
+/** An empty or unchanged measurement is no reason to draw again. */
 function resized(space: Size | undefined, measured: Size | undefined): Size | undefined {
   const [width, height] = [measured?.width ?? 0, measured?.height ?? 0].map(Math.round);
   return width === 0 || (width === space?.width && height === space.height)

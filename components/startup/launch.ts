@@ -27,13 +27,8 @@ async function open(devices: Devices, onLost: () => void) {
   peekLanguage(devices)
     .then((language) => language && devices.languages.load(language))
     .catch(noop);
-  const { store } = await Promise.resolve(claimed)
-    .then(() => openStore(devices, devices.languages))
-    .catch((error: unknown) => {
-      // With the settings unread, the trouble is told in the device's language.
-      showIn(devices.languages.preferred());
-      throw error;
-    });
+  await claimed;
+  const { store } = await openStore(devices, devices.languages);
   const follow = (): void => showIn(store.getState().pack.language);
   follow();
   store.subscribe(follow);
@@ -60,7 +55,11 @@ export function launchOn(devices: Devices) {
     settle(undefined);
     open(devices, () => fail(new OpenElsewhereError()))
       .finally(() => fontsLoaded)
-      .then(settle, fail);
+      .then(settle, (error: unknown) => {
+        // With the settings unread, the trouble is told in the device's language.
+        showIn(devices.languages.preferred());
+        fail(error);
+      });
   }
 
   attempt();
