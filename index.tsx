@@ -1,17 +1,26 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
+import { use } from "react";
 import { Platform } from "react-native";
 
 import { launchOn } from "./components/startup/launch";
 import { keptOffline } from "./device/browser/offline";
 import { createRealDevices } from "./device/realDevices";
-import { Sayable } from "./Sayable";
+
+// This comes first because it also runs Expo's set-up, which `import()` needs.
+registerRootComponent(Root);
+
+// A browser readies the screens' code on another thread, while this one reads the words and the store.
+const screens = import("./Sayable");
 
 const devices = createRealDevices();
 if (Platform.OS === "web" && !__DEV__ && isSecureContext) {
   devices.languages = keptOffline(devices.languages);
 }
-
 const launch = launchOn(devices);
-registerRootComponent(() => <Sayable launch={launch} />);
+
+function Root() {
+  const { Sayable } = use(screens);
+  return <Sayable launch={launch} />;
+}

@@ -11,7 +11,7 @@ const serve = (folder: string, port: number) => ({
 export default defineConfig({
   fullyParallel: true,
   // The tests mostly wait for the 400 ms tap gate, so more run at once than there are cores.
-  workers: 4,
+  workers: 6,
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: "list",
