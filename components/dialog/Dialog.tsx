@@ -8,6 +8,7 @@ import styled from "styled-components/native";
 import type { IconName } from "../../constants/glyphs";
 import { TARGET } from "../../constants/theme";
 import { useTexts } from "../../contexts/texts";
+import { useMeasure } from "../../hooks/useMeasure";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectIsLeftHanded } from "../../store/selectors";
 import { type Place, tapGate } from "../../therapy/tapGate";
@@ -70,16 +71,14 @@ interface Props extends SheetProps {
 export function Dialog({ title, body, confirm, cancelLabel, onClose, children }: Props) {
   const t = useTexts();
   const [finger] = useState(tapGate.lastPlace);
-  const [card, setCard] = useState<LayoutRectangle>();
+  // Only where it first appears counts, so that its buttons never move afterwards.
+  const [card, measuring] = useMeasure(() => true);
   const prefersLeft = useAppSelector(selectIsLeftHanded);
   const isSwapped = Boolean(finger && card && isOverButton(finger, card, prefersLeft));
   return (
     <Sheet title={title} onClose={onClose}>
       <Scrim behavior="padding">
-        <Box
-          $isPlaced={Boolean(card)}
-          onLayout={({ nativeEvent }) => setCard(card ?? nativeEvent.layout)}
-        >
+        <Box $isPlaced={Boolean(card)} {...measuring}>
           <ScrollView contentContainerStyle={{ gap: 12 }} keyboardShouldPersistTaps="handled">
             <Text variant="title" role="heading" aria-level={2}>
               {title}

@@ -20,9 +20,10 @@ export function TextDialog({ title, label, initial = "", schema, limit, onSave, 
   const t = useTexts();
   const [text, setText] = useState(initial);
   const [wasTried, setTried] = useState(false);
-  const { success, output, issues } = v.safeParse(schema, text);
+  const check = () => v.safeParse(schema, text);
 
   function save(): void {
+    const { success, output } = check();
     setTried(true);
     if (success) {
       onSave(output);
@@ -42,7 +43,7 @@ export function TextDialog({ title, label, initial = "", schema, limit, onSave, 
         value={text}
         onChangeText={setText}
         onSubmitEditing={save}
-        error={wasTried ? problemText(t, issues?.[0], limit) : undefined}
+        error={wasTried ? problemText(t, check().issues?.[0], limit) : undefined}
       />
     </Dialog>
   );

@@ -1,3 +1,4 @@
+import { debounce } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 import styled, { useTheme } from "styled-components/native";
@@ -33,6 +34,9 @@ export function Problem({ children }: { children: string | false | undefined }) 
   ) : null;
 }
 
+/** Of fields that turn wrong together, the first takes the focus, which scrolls it into view. */
+const focusFirst = debounce((input: TextInput | null) => input?.focus(), 0, { edges: ["leading"] });
+
 interface Props extends TextInputProps {
   label: string;
   icon?: IconName;
@@ -43,10 +47,9 @@ export function Field({ label, icon, error, ...props }: Props) {
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
   const isWrong = Boolean(error);
-  // Taking the focus scrolls the field and its error into view.
   useEffect(() => {
     if (isWrong) {
-      input.current?.focus();
+      focusFirst(input.current);
     }
   }, [isWrong]);
   return (

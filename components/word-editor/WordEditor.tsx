@@ -33,7 +33,7 @@ export function WordEditor({ word }: { word?: Word }) {
   const draft = useAppSelector((state): WordForm | undefined => state.drafts[draftId]);
   const saved = word ? toForm(word) : blankForm(clientId, language);
   const form = draft ?? saved;
-  const checked = v.safeParse(wordFormSchema(!builtIn), form);
+  const check = () => v.safeParse(wordFormSchema(!builtIn), form);
   const [flagged, setFlagged] = useState<string[]>([]);
   const [rewinds, setRewinds] = useState(0);
   const [stage, setStage] = useState<"restoring" | "done">();
@@ -47,7 +47,8 @@ export function WordEditor({ word }: { word?: Word }) {
   }, [stage]);
 
   // Only what was wrong when Save was tapped is flagged, so a field just added is not scolded.
-  const issues = checked.issues?.filter((issue) => flagged.includes(fieldOf(issue))) ?? [];
+  const found = flagged.length > 0 ? check().issues : undefined;
+  const issues = found?.filter((issue) => flagged.includes(fieldOf(issue))) ?? [];
   const editing: Editing = {
     form,
     onChange: (change) => dispatch(changeDraft(draftId, saved, change)),
@@ -65,6 +66,7 @@ export function WordEditor({ word }: { word?: Word }) {
   }
 
   function save(): void {
+    const checked = check();
     if (checked.success) {
       dispatch(saveWord(id, checked.output));
       return finish();

@@ -113,6 +113,15 @@ test("Customize, then Restore, gives back the original with its voice", async ({
   await app.expectHeard(phrase.audio);
 });
 
+test("of several wrong fields, the first takes the focus", async ({ app }) => {
+  await app.open("/words/n_apple");
+  await app.tap("Cues");
+  await app.field("Sentence").fill("x".repeat(300));
+  await app.field("Phrase completion").fill("x".repeat(300));
+  await app.tap("Save");
+  await expect(app.field("Sentence")).toBeFocused();
+});
+
 test("errors sit beside their fields, a draft survives a reload, and leaving asks", async ({
   app,
   page,

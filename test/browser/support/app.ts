@@ -34,7 +34,7 @@ function listenIn() {
 }
 
 /** Uses the app as a person does: by the names of its controls, and no faster than the tap gate. */
-export function drive(page) {
+function driverOf(page) {
   let lastTap = 0;
   const control = (name) => {
     // A tile's name ends with its state.
@@ -120,21 +120,24 @@ export function drive(page) {
   return app;
 }
 
-/** Every test also checks that nothing throws, and that nothing is asked of another origin. */
+/** Every page that is driven is also checked: nothing throws, and nothing is asked of another origin. */
 export const test = base.extend({
-  async app({ page }, provide) {
+  async drive({ baseURL }, provide) {
     const faults = [];
-    page.on("pageerror", (error) => faults.push(error.message));
-    page.on(
-      "request",
-      (request) =>
-        /^(http:\/\/127\.0\.0\.1:|blob:|data:|mailto:)/.test(request.url()) ||
-        faults.push(request.url())
-    );
-    await page.addInitScript(listenIn);
-    await provide(drive(page));
+    const allowed = [`http://${new URL(baseURL).hostname}:`, "blob:", "data:", "mailto:"];
+    await provide(async (page) => {
+      page.on("pageerror", (error) => faults.push(error.message));
+      page.on("request", (request) => {
+        if (!allowed.some((start) => request.url().startsWith(start))) {
+          faults.push(request.url());
+        }
+      });
+      await page.addInitScript(listenIn);
+      return driverOf(page);
+    });
     expect(faults).toEqual([]);
   },
+  app: async ({ drive, page }, provide) => provide(await drive(page)),
 });
 
 export { expect };

@@ -4,6 +4,7 @@ import path from "node:path";
 export const APP_PORT = 4871;
 export const DEMO_PORT = 4872;
 export const BARE_PORT = 4873;
+export const DEVTOOLS_PORT = 4874;
 
 const onPath = process.env.PATH.split(path.delimiter)
   .flatMap((folder) =>
