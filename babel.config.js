@@ -1,11 +1,9 @@
-/** Each declares that it has no side effects, and has an index that would run all of it at launch. */
-const RUN_ON_USE = /node_modules[\\/](react-native-web|es-toolkit)[\\/]/;
-
 module.exports = {
   presets: ["babel-preset-expo"],
   overrides: [
     {
-      test: (file) => RUN_ON_USE.test(file),
+      // It declares that it has no side effects, and its index would run all of it at launch.
+      test: (file) => /node_modules[\\/]react-native-web[\\/]/.test(file),
       plugins: [["@babel/plugin-transform-modules-commonjs", { lazy: () => true }]],
     },
   ],

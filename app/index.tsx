@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import { router } from "expo-router";
 import styled, { useTheme } from "styled-components/native";
 

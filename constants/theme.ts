@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 
 import { COLORS, type Hue, HUES, type Scheme } from "./colors";
 

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function/memoize";
 import type { ParseKeys, TFunction, TOptions } from "i18next";
 import { createContext, type ReactNode, use, useSyncExternalStore } from "react";
 

@@ -1,4 +1,4 @@
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { useState } from "react";
 import { Button, StyleSheet, Switch, Text, View } from "react-native";
 

@@ -1,6 +1,7 @@
 import { addSeconds } from "date-fns/addSeconds";
 import { subDays } from "date-fns/subDays";
-import { range, sampleSize } from "es-toolkit";
+import { sampleSize } from "es-toolkit/array/sampleSize";
+import { range } from "es-toolkit/math/range";
 
 import { createArchive } from "../store/persistence/archive";
 import { recordKey, type Stores, writeRecord } from "../store/persistence/records";

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { once } from "es-toolkit/function/once";
 import { getLocales } from "expo-localization";
 
 import { firstSpoken } from "../therapy/vocabulary";

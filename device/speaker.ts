@@ -1,4 +1,6 @@
-import { compact, union, without } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { union } from "es-toolkit/array/union";
+import { without } from "es-toolkit/array/without";
 
 import type { Content } from "./content";
 import type { Audio } from "./devices";

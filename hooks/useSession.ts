@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
 

@@ -1,4 +1,5 @@
-import { mapValues, memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function/memoize";
+import { mapValues } from "es-toolkit/object/mapValues";
 import { createInstance } from "i18next";
 
 import { en } from "./en";

@@ -1,5 +1,6 @@
 import { configureStore } from "@reduxjs/toolkit";
-import { difference, noop } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { noop } from "es-toolkit/function/noop";
 import { type PersistConfig, type Persistor, persistReducer, persistStore } from "redux-persist";
 
 import { type Languages, photoPath } from "../device/devices";

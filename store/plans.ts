@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { difference, xor } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { xor } from "es-toolkit/array/xor";
 
 import { type ClientId, clientKey, type Plan } from "../therapy/client";
 import { DEFAULT_SETUPS, type Setup, type SetupPart } from "../therapy/setup";

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
 
 import { type ClientId, clientKey } from "../therapy/client";
 import type { Session } from "../therapy/session";

@@ -1,5 +1,7 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { compact, keyBy, sortBy } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { keyBy } from "es-toolkit/array/keyBy";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { type ClientId, clientKey, type Plan } from "../therapy/client";
 import { type Audience, eligibleWords } from "../therapy/pool";

@@ -1,4 +1,5 @@
-import { compact, shuffle } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { shuffle } from "es-toolkit/array/shuffle";
 
 import type { ClientId } from "../therapy/client";
 import { canHidePicture } from "../therapy/cues";

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { omitBy } from "es-toolkit";
+import { omitBy } from "es-toolkit/object/omitBy";
 
 import type { Session } from "../therapy/session";
 import { clientRemoved } from "./clients";

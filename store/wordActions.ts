@@ -1,4 +1,5 @@
-import { difference, isEqual } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { PHOTO_FOLDER, photoPath } from "../device/devices";
 import type { CustomWord } from "../therapy/word";

@@ -1,4 +1,6 @@
-import { mapValues, orderBy, uniq } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { uniq } from "es-toolkit/array/uniq";
+import { mapValues } from "es-toolkit/object/mapValues";
 
 import { type Report, reportOf } from "./report";
 import { afterTrial, type WordRecords } from "./schedule";

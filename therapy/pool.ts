@@ -1,4 +1,4 @@
-import { shuffle } from "es-toolkit";
+import { shuffle } from "es-toolkit/array/shuffle";
 
 import type { ClientId } from "./client";
 import { drawByNeed, type WordRecords } from "./schedule";

@@ -1,6 +1,10 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
-import { chunk, groupBy, maxBy, orderBy, sumBy } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { maxBy } from "es-toolkit/array/maxBy";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import { type History, wordRecords } from "./history";
 import { minutesOf, percentOf, type Report, type Score } from "./report";

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { pick } from "es-toolkit/object/pick";
 
 import type { Session, Trial } from "./session";
 import { COMMON_TEST_ITEMS, CUE_LEVELS } from "./vocabulary";

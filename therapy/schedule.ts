@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameDay } from "date-fns/isSameDay";
-import { partition, sortBy } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { isMissed, type SupportLevel } from "./report";
 import type { Item, Trial } from "./session";

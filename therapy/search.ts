@@ -1,4 +1,5 @@
-import { partition, sortBy } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { fold } from "./text";
 import type { Category } from "./vocabulary";

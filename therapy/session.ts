@@ -1,5 +1,6 @@
 import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
-import { clamp, union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { clamp } from "es-toolkit/math/clamp";
 import * as v from "valibot";
 
 import { integer } from "./schemas";

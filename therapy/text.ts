@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit";
+import { deburr } from "es-toolkit/string/deburr";
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import * as v from "valibot";
 

@@ -1,4 +1,10 @@
-import { intersection, isEqual, mapValues, memoize, omit, pick, pickBy } from "es-toolkit";
+import { intersection } from "es-toolkit/array/intersection";
+import { memoize } from "es-toolkit/function/memoize";
+import { mapValues } from "es-toolkit/object/mapValues";
+import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
+import { pickBy } from "es-toolkit/object/pickBy";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import * as v from "valibot";
 
 import type { ClientId } from "./client";

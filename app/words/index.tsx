@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 

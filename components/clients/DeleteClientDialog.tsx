@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { useState } from "react";
 
 import { useTexts } from "../../contexts/texts";

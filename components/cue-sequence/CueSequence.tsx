@@ -1,4 +1,6 @@
-import { difference, findKey, isEqual } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { findKey } from "es-toolkit/object/findKey";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import styled from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import type { TFunction } from "i18next";
 import styled from "styled-components/native";
 

@@ -1,4 +1,7 @@
-import { chunk, clamp, partition, range } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
+import { partition } from "es-toolkit/array/partition";
+import { clamp } from "es-toolkit/math/clamp";
+import { range } from "es-toolkit/math/range";
 
 import { TARGET } from "../../constants/theme";
 import type { Size } from "../../therapy/crop";

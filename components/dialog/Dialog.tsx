@@ -1,4 +1,4 @@
-import { inRange } from "es-toolkit";
+import { inRange } from "es-toolkit/math/inRange";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type LayoutRectangle, Modal, Platform, ScrollView } from "react-native";

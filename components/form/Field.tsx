@@ -1,4 +1,4 @@
-import { debounce } from "es-toolkit";
+import { debounce } from "es-toolkit/function/debounce";
 import { useEffect, useRef } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 import styled, { useTheme } from "styled-components/native";

@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";

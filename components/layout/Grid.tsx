@@ -1,4 +1,5 @@
-import { chunk, range } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
+import { range } from "es-toolkit/math/range";
 import { Children, type ReactNode } from "react";
 import styled, { useTheme } from "styled-components/native";
 

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { ReactNode } from "react";
 import styled from "styled-components/native";
 

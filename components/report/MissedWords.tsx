@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
 import { router } from "expo-router";
 
 import { useTexts } from "../../contexts/texts";

@@ -1,4 +1,5 @@
-import { compact, uniqBy } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { type ComponentProps, useDeferredValue } from "react";
 import styled from "styled-components/native";
 

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";

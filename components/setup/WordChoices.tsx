@@ -1,4 +1,6 @@
-import { isEqual, range, xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
+import { range } from "es-toolkit/math/range";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { router } from "expo-router";
 import { useDeferredValue } from "react";
 

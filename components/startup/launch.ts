@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { loadAsync } from "expo-font";
 import { Platform } from "react-native";
 

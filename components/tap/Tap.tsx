@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { type ReactNode, use, useRef } from "react";
 import {
   type GestureResponderEvent,

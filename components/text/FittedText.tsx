@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { useTheme } from "styled-components/native";
 
 import type { Tone } from "../../constants/theme";

@@ -1,4 +1,5 @@
-import { compact, omit } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { omit } from "es-toolkit/object/omit";
 
 import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";

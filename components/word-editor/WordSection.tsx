@@ -1,4 +1,5 @@
-import { range, xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
+import { range } from "es-toolkit/math/range";
 import { useState } from "react";
 
 import { useTexts } from "../../contexts/texts";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { router } from "expo-router";
 import styled, { useTheme } from "styled-components/native";
 

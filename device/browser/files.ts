@@ -1,4 +1,5 @@
-import { attemptAsync, noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
+import { attemptAsync } from "es-toolkit/util/attemptAsync";
 import { createStore, del, delMany, get, promisifyRequest, set } from "idb-keyval";
 
 import type { Files } from "../devices";

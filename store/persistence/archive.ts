@@ -1,4 +1,7 @@
-import { attempt, compact, isPlainObject, Mutex } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject";
+import { Mutex } from "es-toolkit/promise/mutex";
+import { attempt } from "es-toolkit/util/attempt";
 import * as v from "valibot";
 
 import { type Files, OUTBOX_FOLDER } from "../../device/devices";

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit";
+import { attempt } from "es-toolkit/util/attempt";
 import * as v from "valibot";
 
 import { integer } from "../../therapy/schemas";

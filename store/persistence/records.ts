@@ -1,4 +1,6 @@
-import { escapeRegExp, noop, union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { noop } from "es-toolkit/function/noop";
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp";
 import type { GenericSchema } from "valibot";
 
 import type { Devices } from "../../device/devices";

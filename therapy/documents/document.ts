@@ -1,5 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { deburr, escape, kebabCase } from "es-toolkit";
+import { deburr } from "es-toolkit/string/deburr";
+import { escape } from "es-toolkit/string/escape";
+import { kebabCase } from "es-toolkit/string/kebabCase";
 
 /** A report as it is sent, before it is set as plain text or as HTML. */
 export interface Document {

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import type { TFunction } from "i18next";
 
 import { type History, previousReport, wasPracticedBefore } from "../history";

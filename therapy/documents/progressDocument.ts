@@ -1,5 +1,5 @@
 import { isSameDay } from "date-fns/isSameDay";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import type { TFunction } from "i18next";
 
 import type { Period, Progress, TimelinePoint } from "../progress";

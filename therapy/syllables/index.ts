@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import { spelling } from "../text";
 import type { Language } from "../vocabulary";
