@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { APP_PORT, BARE_PORT, DEMO_PORT, launchOptions } from "./test/browser/support/chromium";
 
 const serve = (folder: string, port: number) => ({
-  command: `serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port} ${folder}`,
+  command: `serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${port} ${folder}`,
   env: { NO_UPDATE_CHECK: "1" },
   port,
 });

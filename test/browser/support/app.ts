@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { setTimeout } from "node:timers/promises";
 
 import { test as base, expect } from "@playwright/test";
 import { escapeRegExp, memoize } from "es-toolkit";
@@ -50,7 +51,7 @@ function driverOf(page) {
       .or(page.getByRole("checkbox", options))
       .last();
   };
-  const rest = () => page.waitForTimeout(Math.max(0, lastTap + TAP_GAP + 10 - Date.now()));
+  const rest = () => setTimeout(Math.max(0, lastTap + TAP_GAP + 10 - Date.now()));
 
   const app = {
     control,

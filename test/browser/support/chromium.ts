@@ -18,4 +18,19 @@ if (!executablePath) {
   throw new Error("Install Chromium, or set CHROMIUM_PATH to it or to Chrome.");
 }
 
-export const launchOptions = { executablePath };
+const FEATURES_OFF = [
+  // Each test's window would spend a second of processor time on its address bar.
+  ["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"],
+  // This list replaces Playwright's own, of which these keep Chromium off the network,
+  [
+    "AimEnabled",
+    "MediaRouter",
+    "NetworkTimeServiceQuerying",
+    "OptimizationHints",
+    "PreconnectToSearch",
+  ],
+  // and these keep its navigations predictable.
+  ["AvoidUnnecessaryBeforeUnloadCheckSync", "DestroyProfileOnBrowserClose", "PaintHolding"],
+].flat();
+
+export const launchOptions = { executablePath, args: [`--disable-features=${FEATURES_OFF}`] };
