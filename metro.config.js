@@ -1,4 +1,8 @@
+const { readFileSync } = require("node:fs");
+
 const { getDefaultConfig } = require("expo/metro-config");
+
+const { version } = require("./package.json");
 
 const config = getDefaultConfig(__dirname);
 
@@ -16,5 +20,7 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.transformerPath = require.resolve("./metro.transformer");
+// Expo's cache would notice neither a new version, which About shows, nor a change to that file.
+config.cacheVersion = version + readFileSync(config.transformerPath, "utf8");
 
 module.exports = config;
