@@ -123,13 +123,13 @@ function driverOf(page) {
 
 /** Every page that is driven is also checked: nothing throws, and nothing is asked of another origin. */
 export const test = base.extend({
-  async drive({ baseURL }, provide) {
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+  async drive({}, provide) {
     const faults = [];
-    const allowed = [`http://${new URL(baseURL).hostname}:`, "blob:", "data:", "mailto:"];
     await provide(async (page) => {
       page.on("pageerror", (error) => faults.push(error.message));
       page.on("request", (request) => {
-        if (!allowed.some((start) => request.url().startsWith(start))) {
+        if (!/^(http:\/\/127\.0\.0\.1:|blob:|data:|mailto:)/.test(request.url())) {
           faults.push(request.url());
         }
       });
