@@ -29,7 +29,12 @@ const IMAGES = {
   "assets/images/splash-dark": mark(dark.accent, 0.9),
 };
 
+const pathOf = (name: string): string => join(import.meta.dirname, `../../${name}.png`);
+
 for (const [name, body] of Object.entries(IMAGES)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${body}</svg>`;
-  await sharp(Buffer.from(svg)).toFile(join(import.meta.dirname, `../../${name}.png`));
+  await sharp(Buffer.from(svg)).toFile(pathOf(name));
 }
+
+// At every launch, Chromium decodes the smallest icon that it could install the site with.
+await sharp(pathOf("public/icon")).resize(192).toFile(pathOf("public/icon-small"));
