@@ -1,16 +1,20 @@
-import { useLayoutEffect, useReducer, useRef } from "react";
+import { useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import type { LayoutChangeEvent, LayoutRectangle, View } from "react-native";
 
-/** A view's box, and the props that measure it. `isSame` says when a new box changes nothing. */
-export function useMeasure(isSame: (known: LayoutRectangle, found: LayoutRectangle) => boolean) {
+/** A value that follows a view's box, and the props that measure it. */
+export function useMeasure<Value>(
+  follow: (box: LayoutRectangle, known?: Value) => Value | undefined
+) {
   const ref = useRef<View>(null);
-  const [box, measure] = useReducer(
-    (known: LayoutRectangle | undefined, found: LayoutRectangle | undefined) =>
-      !found?.width || (known && isSame(known, found)) ? known : found,
-    undefined
-  );
-  // Waiting for onLayout would paint an empty frame first.
-  useLayoutEffect(() => measure(ref.current?.getBoundingClientRect()), []);
+  const [value, setValue] = useState<Value>();
+  function measure(box: LayoutRectangle | undefined): void {
+    if (box?.width) {
+      setValue((known) => follow(box, known));
+    }
+  }
+  // Waiting for onLayout would paint a wrong frame first.
+  const measureNow = useEffectEvent(() => measure(ref.current?.getBoundingClientRect()));
+  useLayoutEffect(() => measureNow(), []);
   const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => measure(nativeEvent.layout);
-  return [box, { ref, onLayout }] as const;
+  return [value, { ref, onLayout }] as const;
 }

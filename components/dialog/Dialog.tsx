@@ -72,7 +72,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onClose, children }:
   const t = useTexts();
   const [finger] = useState(tapGate.lastPlace);
   // Only where it first appears counts, so that its buttons never move afterwards.
-  const [card, measuring] = useMeasure(() => true);
+  const [card, measuring] = useMeasure<LayoutRectangle>((box, first) => first ?? box);
   const prefersLeft = useAppSelector(selectIsLeftHanded);
   const isSwapped = Boolean(finger && card && isOverButton(finger, card, prefersLeft));
   return (

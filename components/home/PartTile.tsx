@@ -4,27 +4,30 @@ import styled, { useTheme } from "styled-components/native";
 
 import { HUES } from "../../constants/colors";
 import { useTexts } from "../../contexts/texts";
+import { useMeasure } from "../../hooks/useMeasure";
 import type { Part } from "../../therapy/vocabulary";
-import { Column, Measured } from "../layout";
+import { Centre, Column, Fill } from "../layout";
 import { Tap } from "../tap";
 import { Icon, Text } from "../text";
 
 export function PartTile({ part }: { part: Part }) {
   const t = useTexts();
-  const { isTablet, isTight } = useTheme().layout;
+  const { width, isWide, isTablet, isTight } = useTheme().layout;
+  // Most screens have room for the full size, and so draw Home only once.
+  const fullSize = Math.min(Math.round(width * (isWide ? 0.15 : 0.3)), 170);
+  const [size = fullSize, measuring] = useMeasure<number>(({ height }) =>
+    height < fullSize ? Math.round(height) : undefined
+  );
   return (
     <Key label={t(`parts.${part}`)} onTap={() => router.push(`/setup/${part}`)}>
       <Face colors={HUES[part].gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
-        <Measured>
-          {({ width, height }) => {
-            const size = Math.min(width * 0.7, height, 170);
-            return (
-              <Disc $size={size}>
-                <Icon name={part} tone="onGradient" size={Math.round(Math.max(size * 0.56, 28))} />
-              </Disc>
-            );
-          }}
-        </Measured>
+        <Fill {...measuring}>
+          <Centre>
+            <Disc $size={size}>
+              <Icon name={part} tone="onGradient" size={Math.round(Math.max(size * 0.56, 28))} />
+            </Disc>
+          </Centre>
+        </Fill>
         <Words $gap={4}>
           <Text variant={isTablet ? "title" : "headline"} tone="onGradient" centered boxed>
             {t(`parts.${part}`)}

@@ -12,8 +12,10 @@ const rounded = ({ width, height }: Size): Size => ({
 
 /** Takes the space that is left, and centres in it whatever is drawn for that size. */
 export function Measured({ children }: { children: (space: Size) => ReactNode }) {
-  const [space, measuring] = useMeasure((known, found) => isEqual(rounded(known), rounded(found)));
-  return <Space {...measuring}>{space && <Centre>{children(rounded(space))}</Centre>}</Space>;
+  const [space, measuring] = useMeasure<Size>((box, known) =>
+    isEqual(known, rounded(box)) ? known : rounded(box)
+  );
+  return <Space {...measuring}>{space && <Centre>{children(space)}</Centre>}</Space>;
 }
 
 const Space = styled.View`
