@@ -1,4 +1,3 @@
-import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 
@@ -7,12 +6,10 @@ import type { Launch } from "./components/startup/launch";
 import { DevicesContext } from "./contexts/devices";
 import { Translated } from "./contexts/texts";
 import { Themed } from "./contexts/theme";
-
 import { GestureRoot } from "./hooks/motion";
+import { Router } from "./router/Router";
 
 void preventAutoHideAsync();
-
-const routes = require.context("./app");
 
 /** The whole app, on whichever devices an entry point has launched it. */
 export function Sayable({ launch }: { launch: Launch }) {
@@ -23,7 +20,7 @@ export function Sayable({ launch }: { launch: Launch }) {
         <Translated>
           <Themed>
             <Startup launch={launch}>
-              <ExpoRoot context={routes} />
+              <Router />
             </Startup>
           </Themed>
         </Translated>

@@ -11,7 +11,7 @@ import { createRealDevices } from "./device/realDevices";
 // This comes first because it also runs Expo's set-up, which `import()` needs.
 registerRootComponent(Root);
 
-// A browser readies the screens' code on another thread, while this one reads the words and the store.
+// This parts Home's code from the store's, and a browser readies the two side by side.
 const screens = import("./Sayable");
 
 const devices = createRealDevices();

@@ -2,7 +2,7 @@ import modelCredits from "../assets/content/modelCredits.json";
 import photoCredits from "../assets/content/photoCredits.json";
 import { PlainRow, RowLabel } from "../components/form";
 import { Group } from "../components/layout";
-import { ListScreen } from "../components/screen";
+import { ListScreen } from "../components/list";
 import { CREDITS } from "../constants/credits";
 import { useTexts } from "../contexts/texts";
 import { useAppSelector } from "../hooks/useStore";

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import styled, { useTheme } from "styled-components/native";
 
 import { Button } from "../components/button";
-import { PartTile, Shortcuts, useHeadStart } from "../components/home";
+import { PartTile, Shortcuts } from "../components/home";
 import { Fill, Row } from "../components/layout";
 import { Page } from "../components/screen";
 import { Text } from "../components/text";
@@ -22,7 +22,6 @@ export default function Home() {
   const name = useClientName(clientId);
   // Read ahead, so that Start, the summary and Reports need not wait for it.
   useHistory(clientId);
-  useHeadStart();
 
   return (
     <Page>

@@ -4,9 +4,9 @@ import { useTheme } from "styled-components/native";
 
 import { Choices, languageOptions } from "../components/form";
 import { Column, Halves, Section } from "../components/layout";
+import { ListScreen } from "../components/list";
 import { Overview, WordProgress } from "../components/progress";
 import { WithHistory } from "../components/report";
-import { ListScreen } from "../components/screen";
 import { SendButtons } from "../components/send";
 import { useTexts } from "../contexts/texts";
 import { useClientName, useRouteClient } from "../hooks/useClient";

@@ -3,7 +3,8 @@ import { useState } from "react";
 import { useTheme } from "styled-components/native";
 
 import { Choice } from "../components/form";
-import { EmptyState, ListScreen } from "../components/screen";
+import { ListScreen } from "../components/list";
+import { EmptyState } from "../components/screen";
 import { ListTile, useWordSearch } from "../components/words";
 import { useTexts } from "../contexts/texts";
 import { goBack } from "../hooks/navigation";

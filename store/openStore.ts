@@ -4,7 +4,7 @@ import { noop } from "es-toolkit/function/noop";
 import { type PersistConfig, type Persistor, persistReducer, persistStore } from "redux-persist";
 
 import { type Languages, photoPath } from "../device/devices";
-import { packLoaded } from "./pack";
+import { emptyPack, packLoaded } from "./pack";
 import { createArchive } from "./persistence/archive";
 import {
   createRecordStorage,
@@ -21,12 +21,12 @@ import type { Settings } from "./settings";
 import { createReducer, type Services, type State } from "./state";
 import { sweepPhotos } from "./wordActions";
 
-/** Rejects, having written nothing, unless everything stored could be read. */
+/** Rejects, having written nothing, unless everything stored could be read. It loads no words. */
 export async function openStore(stores: Stores, languages: Languages) {
   const { files } = stores;
   const records = await readRecords(stores);
   const { language = languages.preferred() }: Partial<Settings> = records.slices.settings ?? {};
-  const content = await languages.load(language);
+  const content = emptyPack(language);
 
   const queue = createWriteQueue((hasFailures) => {
     if (hasFailures !== store.getState().runtime.hasUnsavedChanges) {

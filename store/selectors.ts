@@ -38,6 +38,8 @@ export const selectHistory = (state: State, clientId: ClientId) =>
 export const selectActiveSession = (state: State) =>
   Object.values(state.sessions).find(({ status }) => status === "active");
 
+export const selectHasWords = (state: State): boolean => state.pack.words.length > 0;
+
 const selectBuiltIns = createSelector([(state: State) => state.pack], ({ words, language }) =>
   words.map((word) => fromPack(word, language))
 );

@@ -4,7 +4,8 @@ import { useEffect, useState } from "react";
 
 import { DeleteDialog } from "../../components/dialog";
 import { Picker } from "../../components/form";
-import { EmptyState, ListScreen } from "../../components/screen";
+import { ListScreen } from "../../components/list";
+import { EmptyState } from "../../components/screen";
 import { SwitchAll, useWordSearch, WordPreview, WordRow } from "../../components/words";
 import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";

@@ -10,7 +10,8 @@ import { type ClientId, NAME_LIMIT, nameSchema } from "../../therapy/client";
 import { fold } from "../../therapy/text";
 import { Sheet, TextDialog } from "../dialog";
 import { Notice, RowLabel, SearchField, TapRow } from "../form";
-import { EmptyState, ListScreen } from "../screen";
+import { ListScreen } from "../list";
+import { EmptyState } from "../screen";
 
 const FEW_ENOUGH_TO_SCAN = 8;
 

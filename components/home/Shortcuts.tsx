@@ -1,14 +1,15 @@
 import { compact } from "es-toolkit/array/compact";
-import { router } from "expo-router";
-import { useDeferredValue } from "react";
+import { router, useNavigation } from "expo-router";
+import { useDeferredValue, useEffect, useEffectEvent, useState } from "react";
 import styled, { useTheme } from "styled-components/native";
 
 import { useTexts } from "../../contexts/texts";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import {
   selectActiveSession,
+  selectHasWords,
   selectListSetup,
-  selectListSize,
+  selectPlan,
   selectPool,
   selectUnfinishedWord,
 } from "../../store/selectors";
@@ -21,12 +22,15 @@ import { Row } from "../layout";
 export function Shortcuts({ clientId }: { clientId: ClientId }) {
   const t = useTexts();
   const { isRoomy } = useTheme().layout;
+  const { isFocused } = useNavigation();
   const dispatch = useAppDispatch();
   const setup = useAppSelector((state) => selectListSetup(state, clientId));
+  const hasWords = useAppSelector(selectHasWords);
+  // Until the words are loaded, a list is taken to hold some that can be practiced.
   const hasList = useAppSelector(
     (state) =>
-      selectListSize(state, clientId) > 0 &&
-      selectPool(state, clientId, "practice", setup).length > 0
+      selectPlan(state, clientId).wordList.length > 0 &&
+      (!hasWords || selectPool(state, clientId, "practice", setup).length > 0)
   );
   // A session that starts here need not wait for its Resume button to be drawn.
   const paused = useDeferredValue(useAppSelector((state) => selectActiveSession(state)?.part));
@@ -36,6 +40,14 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
     await dispatch(beginPractice(setup));
     router.push("/session/practice");
   }
+
+  const [wasTappedEarly, setTappedEarly] = useState(false);
+  const answerEarlyTap = useEffectEvent(() => hasList && isFocused() && startList());
+  useEffect(() => {
+    if (wasTappedEarly && hasWords) {
+      void answerEarlyTap();
+    }
+  }, [wasTappedEarly, hasWords]);
 
   const shortcuts = compact([
     draftId &&
@@ -58,7 +70,7 @@ export function Shortcuts({ clientId }: { clientId: ClientId }) {
         hero: true,
         icon: "play",
         label: t("home.startList"),
-        onTap: startList,
+        onTap: hasWords ? startList : () => setTappedEarly(true),
       } as const),
   ]);
 

@@ -1,3 +1,2 @@
 export { PartTile } from "./PartTile";
 export { Shortcuts } from "./Shortcuts";
-export { useHeadStart } from "./useHeadStart";

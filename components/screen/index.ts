@@ -1,5 +1,5 @@
 export { EmptyState } from "./EmptyState";
-export { ListScreen } from "./ListScreen";
 export { Page, Paper } from "./Page";
-export { Screen, type ScreenProps } from "./Screen";
+export { Screen, type ScreenProps, useMargin } from "./Screen";
 export { ScrollScreen } from "./ScrollScreen";
+export { type Paging, usePaging } from "./usePaging";

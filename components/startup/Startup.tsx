@@ -1,5 +1,5 @@
 import { hideAsync } from "expo-splash-screen";
-import { type ReactNode, useEffect, useSyncExternalStore } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { Provider } from "react-redux";
 
@@ -7,7 +7,6 @@ import { SpeakerContext } from "../../contexts/devices";
 import { useTexts } from "../../contexts/texts";
 import { NewerFormatError } from "../../store/persistence/format";
 import { DamagedRecordsError, setAside } from "../../store/persistence/records";
-import { recoverSessions } from "../../store/sessionActions";
 import { Button } from "../button";
 import { type Launch, OpenElsewhereError } from "./launch";
 import { Trouble } from "./Trouble";
@@ -22,11 +21,13 @@ function troubleOf(error: unknown) {
   return error instanceof DamagedRecordsError ? "damaged" : "unread";
 }
 
-/** Shows the app only once its fonts, its words and everything stored have been read. */
+/** Shows the app only once its fonts and everything stored have been read. */
 export function Startup({ launch, children }: { launch: Launch; children: ReactNode }) {
   const t = useTexts();
   const { devices, retry, subscribe, getOutcome } = launch;
-  const outcome = useSyncExternalStore(subscribe, getOutcome);
+  // With useSyncExternalStore, all of Home's effects would run before it is painted.
+  const [outcome, setOutcome] = useState(getOutcome);
+  useEffect(() => subscribe(setOutcome), [subscribe]);
   const isOpening = !outcome;
   const { store, speaker, error } = outcome ?? {};
 
@@ -35,9 +36,6 @@ export function Startup({ launch, children }: { launch: Launch; children: ReactN
       void hideAsync();
     }
   }, [isOpening]);
-
-  // Android can start the screens afresh on a store that is still open.
-  useEffect(() => getOutcome()?.store?.dispatch(recoverSessions()), [getOutcome]);
 
   // A clip cut off by a call or by leaving the app would otherwise count as playing for ever.
   useEffect(() => {

@@ -4,7 +4,7 @@ import { useTexts } from "../../contexts/texts";
 import { EmptyState, Paper } from "../screen";
 
 interface Props {
-  kind: "elsewhere" | "newer" | "damaged" | "unread" | "crash";
+  kind: "elsewhere" | "newer" | "damaged" | "unread" | "unloaded" | "crash";
   children: ReactNode;
 }
 

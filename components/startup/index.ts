@@ -1,2 +1,3 @@
+export { Opening } from "./Opening";
 export { Startup } from "./Startup";
 export { Trouble } from "./Trouble";

@@ -7,7 +7,6 @@ import type { Devices } from "../../device/devices";
 import { createSpeaker } from "../../device/speaker";
 import { i18n } from "../../locales";
 import { openStore } from "../../store/openStore";
-import { peekLanguage } from "../../store/persistence/records";
 import type { Language } from "../../therapy/vocabulary";
 
 export class OpenElsewhereError extends Error {}
@@ -22,12 +21,7 @@ function showIn(language: Language): void {
 }
 
 async function open(devices: Devices, onLost: () => void) {
-  const claimed = devices.claim?.(onLost);
-  // If this head start fails, the real read below reports it.
-  peekLanguage(devices)
-    .then((language) => language && devices.languages.load(language))
-    .catch(noop);
-  await claimed;
+  await devices.claim?.(onLost);
   const { store } = await openStore(devices, devices.languages);
   const follow = (): void => showIn(store.getState().pack.language);
   follow();
@@ -36,18 +30,19 @@ async function open(devices: Devices, onLost: () => void) {
 }
 
 type Outcome = Partial<Awaited<ReturnType<typeof open>>> & { error?: unknown };
+type Listener = (outcome: Outcome | undefined) => void;
 export type Launch = ReturnType<typeof launchOn>;
 
-/** Starts on the fonts, the words and everything stored, which then load while React starts. */
+/** Starts on the fonts and everything stored, which then load while React starts. */
 export function launchOn(devices: Devices) {
   // If they fail, the system's fonts will do.
   const fontsLoaded = loadAsync(FONTS).catch(noop);
   let outcome: Outcome | undefined;
-  let notify = noop;
+  let notify: Listener = noop;
 
   function settle(next: Outcome | undefined): void {
     outcome = next;
-    notify();
+    notify(outcome);
   }
 
   function attempt(): void {
@@ -68,8 +63,9 @@ export function launchOn(devices: Devices) {
     retry: attempt,
     /** Undefined while it is still opening. */
     getOutcome: (): Outcome | undefined => outcome,
-    subscribe(listener: () => void): () => void {
+    subscribe(listener: Listener): () => void {
       notify = listener;
+      notify(outcome);
       return () => (notify = noop);
     },
   };

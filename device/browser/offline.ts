@@ -13,7 +13,6 @@ export function keptOffline(languages: Languages): Languages {
     }
   }
 
-  void serviceWorker.register("/sw.js", { updateViaCache: "none" });
   // A download that was cut off is taken up again.
   addEventListener("online", keepChosen);
   return {
@@ -21,6 +20,8 @@ export function keptOffline(languages: Languages): Languages {
     async load(language) {
       const content = await languages.load(language);
       chosen = language;
+      // No sooner, or a first visit's words would wait behind all that the worker fetches.
+      void serviceWorker.register("/sw.js", { updateViaCache: "none" });
       void keepChosen();
       return content;
     },

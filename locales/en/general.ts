@@ -90,6 +90,10 @@ export const general = {
       title: "Your data did not open",
       body: "Nothing has been changed or lost. Please try again.",
     },
+    unloaded: {
+      title: "Sayable did not finish loading",
+      body: "Nothing has been lost. Connect to the internet and try again.",
+    },
     damaged: {
       title: "Something saved is damaged",
       body: "A word, a name or a setting cannot be read. Sayable can set it aside, unchanged, and open everything else.",

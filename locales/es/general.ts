@@ -89,6 +89,10 @@ export const general = {
       title: "Sus datos no se han abierto",
       body: "No se ha cambiado ni perdido nada. Inténtelo de nuevo.",
     },
+    unloaded: {
+      title: "Sayable no ha terminado de cargarse",
+      body: "No se ha perdido nada. Conéctese a internet e inténtelo de nuevo.",
+    },
     damaged: {
       title: "Hay un dato dañado",
       body: "No se puede leer una palabra, un nombre o un ajuste. Sayable puede apartarlo, sin cambiarlo, y abrir todo lo demás.",

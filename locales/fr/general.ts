@@ -91,6 +91,10 @@ export const general = {
       title: "Vos données ne se sont pas ouvertes",
       body: "Rien n’a été modifié ni perdu. Veuillez réessayer.",
     },
+    unloaded: {
+      title: "Sayable n’a pas fini de se charger",
+      body: "Rien n’a été perdu. Connectez-vous à Internet et réessayez.",
+    },
     damaged: {
       title: "Une donnée est endommagée",
       body: "Un mot, un nom ou un réglage est illisible. Sayable peut le mettre de côté, tel quel, et ouvrir tout le reste.",

@@ -90,6 +90,10 @@ export const general = {
       title: "Impossibile aprire i dati",
       body: "Nulla è stato modificato o perso. Riprovi.",
     },
+    unloaded: {
+      title: "Sayable non ha finito di caricarsi",
+      body: "Nulla è andato perso. Si colleghi a internet e riprovi.",
+    },
     damaged: {
       title: "Un dato salvato è danneggiato",
       body: "Una parola, un nome o un’impostazione non è leggibile. Sayable può mettere da parte quel dato, senza modificarlo, e aprire tutto il resto.",

@@ -92,6 +92,10 @@ export const general = {
       title: "Seus dados não abriram",
       body: "Nada foi alterado nem perdido. Tente de novo.",
     },
+    unloaded: {
+      title: "O Sayable não terminou de carregar",
+      body: "Nada foi perdido. Conecte-se à internet e tente de novo.",
+    },
     damaged: {
       title: "Um dado salvo está danificado",
       body: "Não foi possível ler uma palavra, um nome ou um ajuste. O Sayable pode deixar esse dado de lado, sem alterá-lo, e abrir o resto.",

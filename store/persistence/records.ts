@@ -6,7 +6,6 @@ import type { GenericSchema } from "valibot";
 import type { Devices } from "../../device/devices";
 import { clientSchema, planSchema } from "../../therapy/client";
 import { sessionSchema } from "../../therapy/session";
-import type { Language } from "../../therapy/vocabulary";
 import { customizationSchema, customWordSchema } from "../../therapy/word";
 import { wordDraftSchema } from "../../therapy/wordForm";
 import { settingsSchema } from "../settings";
@@ -90,12 +89,6 @@ export async function eraseSetAside(files: Stores["files"], clientId: string): P
       await files.remove(path);
     }
   }
-}
-
-/** A quick look, so that the words can load while everything else is read. */
-export async function peekLanguage({ storage }: Stores): Promise<Language | undefined> {
-  const [[, text]] = await storage.multiGet([SETTINGS_KEY]);
-  return decode(settingsSchema, text)?.language;
 }
 
 /** Each record in the key-value store. A damaged one is undefined. */

@@ -1,3 +1,4 @@
+import { switchLanguage } from "../../store/languageActions";
 import { openStore } from "../../store/openStore";
 import { retryWrites } from "../../store/reportActions";
 import { makeWord } from "./therapy";
@@ -15,6 +16,7 @@ async function load(language) {
 /** Opens the real store on fake stores. `act` dispatches, and waits for the writes to settle. */
 export async function launch(stores, preferred = "en") {
   const { store, persistor } = await openStore(stores, { preferred: () => preferred, load });
+  await store.dispatch(switchLanguage(store.getState().pack.language));
   async function settle() {
     // One write can lead to another, as when a filed session leaves the store.
     for (let round = 0; round < 3; round++) {

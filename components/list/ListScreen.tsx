@@ -10,8 +10,7 @@ import {
 import { Platform } from "react-native";
 import styled from "styled-components/native";
 
-import { Screen, type ScreenProps, useMargin } from "./Screen";
-import { type Paging, usePaging } from "./usePaging";
+import { type Paging, Screen, type ScreenProps, useMargin, usePaging } from "../screen";
 
 /** Half the space between two items. */
 const ITEM_MARGIN = 4;

@@ -1,28 +1,26 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
-import { useEffect } from "react";
 import { Modal } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { Svg } from "react-native-svg";
 
-import { pictures } from "../../assets/content/pictures";
-import { useAppStore } from "../../hooks/useStore";
-import { i18n } from "../../locales";
+import { pictures } from "../assets/content/pictures";
+import { i18n } from "../locales";
 import {
   selectActiveClientId,
   selectListings,
   selectPool,
   selectSetup,
   selectWordsById,
-} from "../../store/selectors";
-import type { State } from "../../store/state";
-import { Bar } from "../charts";
-import { Dialog } from "../dialog";
-import { Field } from "../form";
-import { Practice } from "../practice";
-import { ReportScreen } from "../report";
-import { Screen, ScrollScreen } from "../screen";
-import { TherapyFrame, TopBar } from "../session";
+} from "../store/selectors";
+import type { State } from "../store/state";
+import { Bar } from "../components/charts";
+import { Dialog } from "../components/dialog";
+import { Field } from "../components/form";
+import { Practice } from "../components/practice";
+import { ReportScreen } from "../components/report";
+import { Screen, ScrollScreen } from "../components/screen";
+import { TherapyFrame, TopBar } from "../components/session";
 
 const PAUSE = 30;
 
@@ -45,13 +43,7 @@ const CHORES: ((state: State) => unknown)[] = [
   () => Dropdown,
 ];
 
-/** Does the chores once the screen is painted, with a pause before each for any tap to come in. */
-export function useHeadStart(): void {
-  const store = useAppStore();
-  useEffect(() => {
-    const timers = CHORES.map((chore, index) =>
-      setTimeout(() => chore(store.getState()), PAUSE * (index + 2))
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [store]);
+/** Does the chores, with a pause after each for any tap to come in. */
+export function makeHeadStart(getState: () => State): void {
+  CHORES.forEach((chore, index) => setTimeout(() => chore(getState()), PAUSE * index));
 }
