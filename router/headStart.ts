@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
-import { Modal } from "react-native";
+import { Modal, ScrollView, TextInput } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { Svg } from "react-native-svg";
 
@@ -35,7 +35,7 @@ const CHORES: ((state: State) => unknown)[] = [
   selectPracticePool,
   () => [Screen, Practice, TherapyFrame, TopBar, Bar],
   () => [pictures, Image],
-  () => [ScrollScreen, Dialog, Field],
+  () => [ScrollScreen, ScrollView, Dialog, Field, TextInput],
   selectListings,
   () => [LegendList, Svg],
   () => i18n.t("dates.moment", { date: new Date() }),
