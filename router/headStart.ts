@@ -5,6 +5,13 @@ import { Dropdown } from "react-native-element-dropdown";
 import { Svg } from "react-native-svg";
 
 import { pictures } from "../assets/content/pictures";
+import { Bar } from "../components/charts";
+import { Dialog } from "../components/dialog";
+import { Field } from "../components/form";
+import { Practice } from "../components/practice";
+import { ReportScreen } from "../components/report";
+import { Screen, ScrollScreen } from "../components/screen";
+import { TherapyFrame, TopBar } from "../components/session";
 import { i18n } from "../locales";
 import {
   selectActiveClientId,
@@ -14,13 +21,6 @@ import {
   selectWordsById,
 } from "../store/selectors";
 import type { State } from "../store/state";
-import { Bar } from "../components/charts";
-import { Dialog } from "../components/dialog";
-import { Field } from "../components/form";
-import { Practice } from "../components/practice";
-import { ReportScreen } from "../components/report";
-import { Screen, ScrollScreen } from "../components/screen";
-import { TherapyFrame, TopBar } from "../components/session";
 
 const PAUSE = 30;
 
