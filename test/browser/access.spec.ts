@@ -1,8 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { LANGUAGES } from "../../therapy/vocabulary";
 import { expect, test } from "./support/app";
-import { findFaults } from "./support/faults";
+import { auditAccess, findFaults } from "./support/faults";
 import { planFor, seed } from "./support/stored";
 import { SIZES, tour } from "./support/tour";
 
@@ -19,14 +17,7 @@ for (const [size, colorScheme] of [
     await page.setViewportSize(SIZES[size]);
     await page.emulateMedia({ colorScheme });
     await tour({ app, page }, "en", async (name) => {
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .withTags(["wcag2a", "wcag2aa", "wcag2aaa", "wcag21a", "wcag21aa"])
-        .analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`)
-      );
-      expect.soft([...(await page.evaluate(findFaults)), ...found], name).toEqual([]);
+      expect.soft(await auditAccess(page), name).toEqual([]);
     });
   });
 }

@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 
-import { expect, test, wordOf } from "./support/app";
-import { findFaults } from "./support/faults";
+import { expect, middleOf, test, wordOf } from "./support/app";
+import { auditAccess } from "./support/faults";
 import { planFor, seed, storedUnder } from "./support/stored";
 
 const LATER = { words: /web\/en-/, screens: /web\/afterHome-/ };
@@ -42,8 +42,8 @@ for (const [name, script] of Object.entries(LATER)) {
   test(`taps made before the ${name} have come start one session`, async ({ app, page }) => {
     const release = await hold(page, script);
     await app.open();
-    const { x, y } = await app.control("Start my practice").boundingBox();
-    const there = { click: () => page.mouse.click(x + 100, y + 30) };
+    const { x, y } = await middleOf(app.control("Start my practice"));
+    const there = { click: () => page.mouse.click(x, y) };
     await app.tap(there, there);
     release();
     await app.tap("Sentence");
@@ -62,11 +62,12 @@ for (const [name, script] of Object.entries(LATER)) {
     await page.route(script, (route) => route.abort(), { times: 1 });
     await page.reload();
     await expect(app.text("Sayable did not finish loading")).toBeVisible();
-    expect(await page.evaluate(findFaults)).toEqual([]);
+    expect(await auditAccess(page)).toEqual([]);
 
     const release = await hold(page, script);
     await app.tap("Try again");
     await expect(page.getByRole("progressbar", { name: "Opening…" })).toBeVisible();
+    expect(await auditAccess(page)).toEqual([]);
     release();
     await expect(app.control("Not yet")).toBeChecked();
     await app.tap("Sentence");

@@ -1,13 +1,8 @@
 import { range } from "es-toolkit";
 
-import { expect, test } from "./support/app";
+import { expect, middleOf, test } from "./support/app";
 
 test.use({ hasTouch: true });
-
-const middleOf = async (locator) => {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-};
 
 /** A real finger: down, along, a wait, and up. */
 async function touch(page, { x, y }, across, down, hold = 0) {

@@ -16,6 +16,11 @@ export const pack = packOf("en");
 export const wordOf = (id, language = "en") =>
   packOf(language).words.find((word) => word.id === id);
 
+export const middleOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
 const TILE_STATES = Object.values(TEXTS)
   .flatMap(({ tileStates }) => Object.values(tileStates))
   .join("|")

@@ -1,3 +1,5 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
 /** In the page: every control that is small, unnamed, astray or overlapped, and all cut-off text. */
 export function findFaults() {
   const root = [...document.querySelectorAll("[role=dialog]")].at(-1) ?? document;
@@ -61,4 +63,16 @@ export function findFaults() {
       ...brokenWords(text).map(([word]) => `"${word}" is split`),
     ]),
   ].filter(Boolean);
+}
+
+/** Those faults, and whatever axe finds. */
+export async function auditAccess(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(["wcag2a", "wcag2aa", "wcag2aaa", "wcag21a", "wcag21aa"])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`)
+  );
+  return [...(await page.evaluate(findFaults)), ...found];
 }
