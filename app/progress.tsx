@@ -1,5 +1,5 @@
 import { Redirect } from "expo-router";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTheme } from "styled-components/native";
 
 import { Choices, languageOptions } from "../components/form";
@@ -26,6 +26,8 @@ export default function ProgressRoute() {
   const current = useAppSelector((state) => state.pack.language);
   const [now] = useState(() => new Date());
 
+  // The title answers the tap, however long a history there is to add up.
+  const isPainted = useDeferredValue(true, false);
   // A list shows nothing until it has measured its rows, so they wait for the chart.
   const [hasChart, setHasChart] = useState(false);
   if (clientId === undefined) {
@@ -37,38 +39,40 @@ export default function ProgressRoute() {
       {(history) => {
         const languages = languagesOf(history);
         const language = chosen ?? languages[0] ?? current;
-        const progress = progressOf(history, language, period, now);
+        const progress = isPainted && progressOf(history, language, period, now);
         return (
           <ListScreen
             title={t("progress.title")}
             subtitle={name}
             header={
-              <Column $gap={20} onLayout={() => setHasChart(true)}>
-                {languages.length > 1 && (
-                  <Choices
-                    columns={Math.min(languages.length, isRoomy ? 5 : 2)}
-                    options={languageOptions(t, languages)}
-                    chosen={language}
-                    onTap={choose}
-                  />
-                )}
-                <Halves
-                  first={
+              progress && (
+                <Column $gap={20} onLayout={() => setHasChart(true)}>
+                  {languages.length > 1 && (
                     <Choices
-                      options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-                      chosen={period}
-                      onTap={setPeriod}
+                      columns={Math.min(languages.length, isRoomy ? 5 : 2)}
+                      options={languageOptions(t, languages)}
+                      chosen={language}
+                      onTap={choose}
                     />
-                  }
-                  second={
-                    <SendButtons write={() => progressDocument(t, progress, period, name, now)} />
-                  }
-                />
-                <Overview progress={progress} />
-                {progress.words.length > 0 && <Section heading={t("progress.words")} />}
-              </Column>
+                  )}
+                  <Halves
+                    first={
+                      <Choices
+                        options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+                        chosen={period}
+                        onTap={setPeriod}
+                      />
+                    }
+                    second={
+                      <SendButtons write={() => progressDocument(t, progress, period, name, now)} />
+                    }
+                  />
+                  <Overview progress={progress} />
+                  {progress.words.length > 0 && <Section heading={t("progress.words")} />}
+                </Column>
+              )
             }
-            items={hasChart ? progress.words : []}
+            items={progress && hasChart ? progress.words : []}
             itemHeight={92}
             columns={isRoomy ? 2 : 1}
             renderItem={(record) => (

@@ -36,6 +36,7 @@ export function Router() {
   return (
     <AfterHomeContext value={afterHome}>
       <ExpoRoot context={routes} />
+      {afterHome && <afterHome.HeadStart />}
     </AfterHomeContext>
   );
 }

@@ -1,4 +1,4 @@
 // Whatever is imported only from here stays out of the scripts that Home waits for.
-export { makeHeadStart } from "./headStart";
+export { HeadStart } from "./HeadStart";
 
 export const allRoutes = require.context("../app");

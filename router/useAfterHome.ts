@@ -26,7 +26,6 @@ export function useAfterHome() {
       ]);
       if (isWanted) {
         setAfterHome(loaded);
-        loaded.makeHeadStart(getState);
       }
     }
     if (!hasFailed) {

@@ -2,9 +2,11 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { compact } from "es-toolkit/array/compact";
 import { keyBy } from "es-toolkit/array/keyBy";
 import { sortBy } from "es-toolkit/array/sortBy";
+import { memoize } from "es-toolkit/function/memoize";
+import { pick } from "es-toolkit/object/pick";
 
 import { type ClientId, clientKey, type Plan } from "../therapy/client";
-import { type Audience, eligibleWords } from "../therapy/pool";
+import { type Audience, eligibleWords, FILTERS, type Filters } from "../therapy/pool";
 import { listWords } from "../therapy/search";
 import type { Session } from "../therapy/session";
 import { DEFAULT_SETUPS, type Setup, type SetupPart, VERBS_ONLY } from "../therapy/setup";
@@ -86,21 +88,27 @@ export const selectListSize = (state: State, clientId: ClientId): number =>
   ).length;
 
 const rememberedPool = weakMapMemoize(eligibleWords);
+// Equal filters become one object, so a change of cues or length finds its pool remembered.
+const shared = memoize((filters: Filters) => filters, { getCacheKey: JSON.stringify });
 
 export const selectPool = (
   state: State,
   clientId: ClientId,
   part: SetupPart,
   setup: Setup
-): Word[] => rememberedPool(selectWords(state), part, setup, selectAudience(state, clientId));
+): Word[] =>
+  rememberedPool(
+    selectWords(state),
+    part,
+    shared(pick(setup, FILTERS)),
+    selectAudience(state, clientId)
+  );
 
 /** What Home's one-tap button starts: the client's own Practice setup, on their word list. */
 export const selectListSetup = createSelector(
   [(state: State, clientId: ClientId) => selectSetup(state, clientId, "practice")],
   (setup): Setup => ({ ...setup, source: "list" })
 );
-
-const onlyVerbs = weakMapMemoize((setup: Setup): Setup => ({ ...setup, ...VERBS_ONLY }));
 
 /** The unseen cards that the Verbs shortcut would switch a Flashcards session to. */
 export function selectOtherDeck(
@@ -112,7 +120,7 @@ export function selectOtherDeck(
     state,
     clientId,
     "flashcards",
-    verbsOnly ? settings : onlyVerbs(settings)
+    verbsOnly ? settings : { ...settings, ...VERBS_ONLY }
   ).filter(({ id }) => !seen.has(id));
 }
 

@@ -15,6 +15,17 @@ export interface Audience {
   enabledOverrides: Record<string, boolean>;
 }
 
+/** The choices of a setup that decide which words it may draw. */
+export const FILTERS = [
+  "source",
+  "types",
+  "categories",
+  "syllableMin",
+  "syllableMax",
+  "prompts",
+] as const;
+export type Filters = Pick<Setup, (typeof FILTERS)[number]>;
+
 export const isSoundPrompt = (id: PromptId): boolean => SOUND_PROMPTS.some((sound) => sound === id);
 
 export function promptsIn(word: Word, group: Setup["prompts"]): Prompt[] {
@@ -34,7 +45,7 @@ export function isAvailable(word: Word, part: SetupPart, audience: Audience): bo
   );
 }
 
-function passesFilters(word: Word, setup: Setup): boolean {
+function passesFilters(word: Word, setup: Filters): boolean {
   return (
     (setup.source === "all" || word.source === "custom") &&
     setup.types.includes(word.type) &&
@@ -48,7 +59,7 @@ function passesFilters(word: Word, setup: Setup): boolean {
 export function eligibleWords(
   words: Word[],
   part: SetupPart,
-  setup: Setup,
+  setup: Filters,
   audience: Audience
 ): Word[] {
   const listed = new Set(audience.wordList);

@@ -12,7 +12,7 @@ import { Fill, Row } from "../layout";
 import { Text } from "../text";
 
 interface Props {
-  session: Session;
+  session: Pick<Session, "part" | "position"> & { trials: { length: number } };
   /** In place of ending at once. */
   onEnd?: () => void;
   children?: ReactNode;

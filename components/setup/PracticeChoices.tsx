@@ -1,4 +1,5 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
+import { useDeferredValue } from "react";
 
 import { useTexts } from "../../contexts/texts";
 import { useAppSelector } from "../../hooks/useStore";
@@ -18,6 +19,8 @@ export function PracticeChoices({ setup: { cueSequence, scoring, hidePicture }, 
   const t = useTexts();
   const usual = useAppSelector((state) => state.settings.cueSequence);
   const sequence = cueSequence ?? usual;
+  // The cues move at once, and the notice follows.
+  const isOwn = useDeferredValue(Boolean(cueSequence));
   return (
     <>
       <Group heading={t("sequence.title")}>
@@ -27,7 +30,7 @@ export function PracticeChoices({ setup: { cueSequence, scoring, hidePicture }, 
             onChange({ cueSequence: isEqual(changed, usual) ? null : changed })
           }
         />
-        {cueSequence && (
+        {isOwn && (
           <PlainRow>
             <Fill>
               <Notice>{t("setup.ownSequence")}</Notice>
