@@ -1,6 +1,6 @@
 import { inRange } from "es-toolkit/math/inRange";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useLayoutEffect, useReducer, useState } from "react";
 import { type LayoutRectangle, Modal, Platform, ScrollView } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import styled from "styled-components/native";
@@ -25,6 +25,9 @@ interface SheetProps {
 
 /** Covers the screen, without leaving it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
+  // A browser's Modal is clear until its second render, which would otherwise come a frame late.
+  const [, renderAgain] = useReducer(() => true, false);
+  useLayoutEffect(() => renderAgain(), []);
   // A browser's Forward can cover the screen while this is open.
   if (!useIsFocused()) {
     return null;

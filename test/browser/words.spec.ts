@@ -205,3 +205,13 @@ test("a preview or a picker goes with its screen when the browser's Forward cove
     await expect(page.locator("[aria-modal]")).toBeHidden();
   }
 });
+
+test("a preview can be seen in the first frame after its tap", async ({ app }) => {
+  await app.open("/words");
+  const isSeen = await app.control("Preview acorn").evaluate(async (control) => {
+    control.click();
+    await Promise.resolve();
+    return document.querySelector("[aria-modal] h1").checkVisibility({ opacityProperty: true });
+  });
+  expect(isSeen).toBe(true);
+});
