@@ -13,7 +13,7 @@ import { useStillness } from "../hooks/motion";
 const asLayers: ComponentProps<typeof Stack>["layout"] = ({ state, descriptors }) => (
   <>
     {state.routes.map(({ key }, index) => (
-      <Layer key={key} isShown={index === state.index}>
+      <Layer key={key} canFreeze isShown={index === state.index}>
         {descriptors[key].render()}
       </Layer>
     ))}

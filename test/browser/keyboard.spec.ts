@@ -54,3 +54,20 @@ test("a key that is held down acts once", async ({ app, page }) => {
   await page.keyboard.up("Enter");
   await expect(app.part("counter")).toHaveText("2 of 30");
 });
+
+for (const isCurrent of [true, false]) {
+  test(`a covered screen takes no focus in ${isCurrent ? "a current" : "an older"} browser`, async ({
+    app,
+    page,
+  }) => {
+    await page.addInitScript((answer) => (CSS.supports = () => answer), isCurrent);
+    await app.open();
+    const tile = page.locator('[aria-label="Flashcards"]');
+    await app.tap("Clients");
+    await tile.focus();
+    await expect(tile).not.toBeFocused();
+    await app.tap("Back");
+    await tile.focus();
+    await expect(tile).toBeFocused();
+  });
+}
