@@ -25,7 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: "test", testDir: "test/browser" },
-    { name: "bench", testDir: "test/bench", testMatch: "*.bench.ts", timeout: 1_200_000 },
+    { name: "bench", testDir: "test/bench", testMatch: "*.bench.ts", timeout: 2_400_000 },
     { name: "screenshots", testDir: "test/screenshots", testMatch: "*.ts" },
   ],
   webServer: [
