@@ -1,5 +1,5 @@
 import { Redirect } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTheme } from "styled-components/native";
 
 import { Choices, languageOptions } from "../components/form";
@@ -10,6 +10,7 @@ import { WithHistory } from "../components/report";
 import { SendButtons } from "../components/send";
 import { useTexts } from "../contexts/texts";
 import { useClientName, useRouteClient } from "../hooks/useClient";
+import { useIsPainted } from "../hooks/useIsPainted";
 import { useAppSelector } from "../hooks/useStore";
 import { progressDocument } from "../therapy/documents/progressDocument";
 import { languagesOf } from "../therapy/history";
@@ -25,9 +26,8 @@ export default function ProgressRoute() {
   const [chosen, choose] = useState<Language>();
   const current = useAppSelector((state) => state.pack.language);
   const [now] = useState(() => new Date());
+  const isPainted = useIsPainted();
 
-  // The title answers the tap, however long a history there is to add up.
-  const isPainted = useDeferredValue(true, false);
   // A list shows nothing until it has measured its rows, so they wait for the chart.
   const [hasChart, setHasChart] = useState(false);
   if (clientId === undefined) {

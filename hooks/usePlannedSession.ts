@@ -1,6 +1,6 @@
 import { isToday } from "date-fns/isToday";
 import { useIsFocused } from "expo-router";
-import { startTransition, useDeferredValue, useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 import { shallowEqual } from "react-redux";
 import useLatestCallback from "use-latest-callback";
 
@@ -8,6 +8,7 @@ import { beginPlanned, planPart } from "../store/sessionActions";
 import type { State } from "../store/state";
 import type { Session } from "../therapy/session";
 import type { Part } from "../therapy/vocabulary";
+import { useIsPainted } from "./useIsPainted";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 /** Long enough for a change to be painted first, and shorter than the tap gate. */
@@ -29,7 +30,7 @@ export function usePlannedSession(
   const [plan, setPlan] = useState<{ basis: object; session: Session | undefined }>();
 
   // On a slow device the session would otherwise be drawn together with the setup's own content.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   useEffect(() => {
     if (basis && isPainted) {
       const timer = setTimeout(async () => {

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Layer } from "../components/layout";
 import { ScrollScreen } from "../components/screen";
 import { TherapyFrame, TopBar } from "../components/session";
+import { Tile } from "../components/tile";
 import { useTexts } from "../contexts/texts";
 import { Themed } from "../contexts/theme";
 import type { Part } from "../therapy/vocabulary";
@@ -24,7 +25,7 @@ export function Rehearsal({ part }: { part: Part }) {
             status={t("setup.matches", { count: 1 })}
             action={{ icon: "play", label: t("setup.start"), onTap: noop }}
           >
-            <Modal visible={false} />
+            <Tile icon="verb" label={t("wordTypes.verb")} state="waiting" onTap={noop} />
           </ScrollScreen>
           <TherapyFrame
             topBar={<TopBar session={{ part, position: 0, trials: { length: 1 } }} onEnd={noop} />}
@@ -32,6 +33,7 @@ export function Rehearsal({ part }: { part: Part }) {
             caption={null}
             actions={null}
           />
+          <Modal visible={false} />
         </Themed>
       </SafeAreaInsetsContext>
     </Layer>

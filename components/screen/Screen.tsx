@@ -1,9 +1,10 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import styled, { useTheme } from "styled-components/native";
 
 import type { IconName } from "../../constants/glyphs";
 import { useTexts } from "../../contexts/texts";
 import { goBack } from "../../hooks/navigation";
+import { useIsPainted } from "../../hooks/useIsPainted";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectIsLeftHanded } from "../../store/selectors";
 import { Button } from "../button";
@@ -54,7 +55,7 @@ export function Screen({
   const isLeftHanded = useAppSelector(selectIsLeftHanded);
   const margin = useMargin();
   // The title and buttons answer the tap, and the content follows a frame behind.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   const isPaged = paging && (paging.canGoUp || paging.canGoDown);
   const pagerShape = { stacked: isShort || Boolean(action), grow: action ? 0 : 1 };
   const controls = (isPaged || action) && (

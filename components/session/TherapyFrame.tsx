@@ -1,6 +1,7 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import styled, { useTheme } from "styled-components/native";
 
+import { useIsPainted } from "../../hooks/useIsPainted";
 import { Fill, HandedFill, HandedRow } from "../layout";
 import { Page } from "../screen";
 
@@ -27,7 +28,7 @@ export function TherapyFrame({
   const { isWide, isTablet, isTight, gap } = useTheme().layout;
   const isLadder = isTablet && !isWide;
   // Where no setup screen gave time to draw it ahead, the top bar answers the tap.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   const actionCard = isPainted && (
     <Panel>
       {!isLadder && tools?.(false)}

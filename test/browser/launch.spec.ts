@@ -90,3 +90,28 @@ test("a list with nothing to practice is not offered", async ({ app, page }) => 
   await app.open();
   await expect(app.control("Start my practice")).toBeHidden();
 });
+
+test("what is drawn ahead of the first tap is never seen, and leaves nothing behind", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.titles = {};
+    new MutationObserver(() => {
+      for (const title of document.querySelectorAll("h1")) {
+        window.titles[title.textContent] ||=
+          title.checkVisibility({ visibilityProperty: true }) ||
+          !title.closest("[aria-hidden=true]");
+      }
+    }).observe(document, { subtree: true, childList: true });
+  });
+  const entries = await page.evaluate(() => history.length);
+  await app.open("/words/n_apple");
+  await expect
+    .poll(() => page.evaluate(() => window.titles))
+    .toMatchObject({ Customize: true, "Naming Test": false });
+  await expect(page.locator("h1")).toHaveCount(1);
+  await app.tap("Cues");
+  await expect(page).toHaveURL("/words/n_apple");
+  expect(await page.evaluate(() => history.length)).toBe(entries + 1);
+});
