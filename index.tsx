@@ -15,7 +15,7 @@ registerRootComponent(Root);
 const screens = import("./Sayable");
 
 const devices = createRealDevices();
-if (Platform.OS === "web" && !__DEV__ && isSecureContext) {
+if (Platform.OS === "web" && !__DEV__ && "serviceWorker" in navigator) {
   devices.languages = keptOffline(devices.languages);
 }
 const launch = launchOn(devices);

@@ -7,7 +7,8 @@ export async function claimBrowserStorage(onLost: () => void): Promise<void> {
   if (!isSecureContext) {
     return;
   }
-  void navigator.storage.persist();
+  // WebKit on Linux cannot be asked.
+  void navigator.storage?.persist();
   await new Promise<void>((claimed) => {
     navigator.locks
       .request("sayable", { steal: true }, () => new Promise(() => claimed()))

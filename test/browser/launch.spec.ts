@@ -115,3 +115,18 @@ test("what is drawn ahead of the first tap is never seen, and leaves nothing beh
   await expect(page).toHaveURL("/words/n_apple");
   expect(await page.evaluate(() => history.length)).toBe(entries + 1);
 });
+
+test("practice runs in a browser with no storage manager or service worker", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    delete Navigator.prototype.storage;
+    delete Navigator.prototype.serviceWorker;
+  });
+  await app.open();
+  await app.tap("Start my practice", "Not yet");
+  await app.rest();
+  await page.reload();
+  await expect(app.control("Not yet")).toBeChecked();
+});
