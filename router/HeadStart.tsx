@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
-import { router } from "expo-router";
+import { router, useNavigationContainerRef } from "expo-router";
 import { useEffect, useState } from "react";
 import { TextInput } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
@@ -25,13 +25,17 @@ import type { State } from "../store/state";
 import { type Part, PARTS } from "../therapy/vocabulary";
 import { Rehearsal } from "./Rehearsal";
 
-const PAUSE = 30;
+const PAUSE = 10;
 
-type Chore = (state: State, rehearse: (part?: Part) => void) => unknown;
+type Chore = (means: {
+  state: State;
+  navigation: ReturnType<typeof useNavigationContainerRef>;
+  rehearse: (part?: Part) => void;
+}) => unknown;
 
 const preparing =
   (part: Part): Chore =>
-  (state, rehearse) => {
+  ({ state, rehearse }) => {
     const clientId = selectActiveClientId(state);
     if (part !== "test") {
       selectPool(state, clientId, part, selectSetup(state, clientId, part));
@@ -41,14 +45,14 @@ const preparing =
 
 /** What a tap would otherwise wait for. A module runs when one of its names is first used. */
 const CHORES: Chore[] = [
-  (state) => selectWordsById(state),
+  ({ state }) => selectWordsById(state),
   ...PARTS.map(preparing),
-  (_state, rehearse) => rehearse(),
+  ({ rehearse }) => rehearse(),
   // This changes nothing, and runs most of what a navigation does.
-  () => router.setParams({}),
+  ({ navigation }) => navigation.isReady() && router.setParams({}),
   () => [SessionSetup, Practice, pictures, Image],
   () => [Dialog, Field, TextInput],
-  (state) => selectListings(state),
+  ({ state }) => selectListings(state),
   () => [LegendList, Svg],
   () => [ReportScreen, i18n.t("dates.moment", { date: new Date() })],
   () => Dropdown,
@@ -57,12 +61,17 @@ const CHORES: Chore[] = [
 /** Does the chores, with a pause after each for any tap to come in. */
 export function HeadStart() {
   const { getState } = useAppStore();
+  const navigation = useNavigationContainerRef();
+  const [done, setDone] = useState(0);
   const [rehearsed, rehearse] = useState<Part>();
   useEffect(() => {
-    const timers = CHORES.map((chore, index) =>
-      setTimeout(() => chore(getState(), rehearse), PAUSE * index)
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [getState]);
+    if (done < CHORES.length) {
+      const timer = setTimeout(() => {
+        CHORES[done]({ state: getState(), navigation, rehearse });
+        setDone(done + 1);
+      }, PAUSE);
+      return () => clearTimeout(timer);
+    }
+  }, [done, getState, navigation]);
   return rehearsed && <Rehearsal key={rehearsed} part={rehearsed} />;
 }
