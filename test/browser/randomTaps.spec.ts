@@ -46,8 +46,9 @@ for (const start of [11, 222, 3333, 44_444]) {
 test("a screen that crashes offers a way Home", async ({ app, page }) => {
   await seed(page, { caseload: { clients: 1, reportsEach: 2 }, activeClientId: "sample-1" });
   await app.open();
+  await app.tap("Reports", "Progress", "Last week");
   await page.evaluate(() => delete Date.prototype.toDateString);
-  await app.tap("Reports", "Progress");
+  await app.tap("All time");
   await expect(app.text("Something went wrong")).toBeVisible();
   await app.tap("Home");
   await expect(app.control("Flashcards")).toBeVisible();
